@@ -1,0 +1,6 @@
+export type ActivitiesAdapters = Record<never, never>;
+
+export function createActivitiesFunctions(adapters: ActivitiesAdapters) {
+  void adapters;
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ActivitiesAdapters } from './createActivitiesFunctions';
+
+export const activitiesAdapters: ActivitiesAdapters = {};

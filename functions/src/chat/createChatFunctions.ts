@@ -1,0 +1,6 @@
+export type ChatAdapters = Record<never, never>;
+
+export function createChatFunctions(adapters: ChatAdapters) {
+  void adapters;
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ChatAdapters } from './createChatFunctions';
+
+export const chatAdapters: ChatAdapters = {};

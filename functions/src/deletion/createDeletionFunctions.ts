@@ -1,0 +1,31 @@
+import { queryWorkgroup } from '../shared/records';
+import { deleteMatching, replaceFieldValue } from '../shared/updateInBatches';
+import { createDeletionTrigger } from './createDeletionTrigger';
+
+async function removeContactReferences(workgroupId: string, contactId: string): Promise<void> {
+  await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'contactId', contactId, null);
+  await replaceFieldValue(queryWorkgroup('boats', workgroupId), 'ownerContactId', contactId, null);
+  for (const collection of ['contactBoatLinks', 'activities']) {
+    await deleteMatching(
+      queryWorkgroup(collection, workgroupId).where('contactId', '==', contactId),
+    );
+  }
+}
+
+async function removeBoatReferences(workgroupId: string, boatId: string): Promise<void> {
+  await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'boatId', boatId, null);
+  await deleteMatching(
+    queryWorkgroup('contactBoatLinks', workgroupId).where('boatId', '==', boatId),
+  );
+}
+
+export function createDeletionFunctions() {
+  return {
+    onContactDeleted: createDeletionTrigger('contacts/{contactId}', removeContactReferences),
+    onBoatDeleted: createDeletionTrigger('boats/{boatId}', removeBoatReferences),
+    onLinkDeleted: createDeletionTrigger('contactBoatLinks/{linkId}'),
+    onActivityDeleted: createDeletionTrigger('activities/{activityId}'),
+    onBoardDeleted: createDeletionTrigger('boards/{boardId}'),
+    onCardDeleted: createDeletionTrigger('boards/{boardId}/cards/{cardId}'),
+  };
+}

@@ -1,0 +1,40 @@
+import { getFirestore, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { onDocumentDeleted } from 'firebase-functions/firestore';
+import { SYNC_RETENTION_MS } from '../../../src/domain/tombstone';
+import { addUpdatedAt } from '../shared/records';
+
+type RemoveDependents = (workgroupId: string, recordId: string) => Promise<unknown>;
+
+/** Returns false, and writes nothing, when the workgroup has created the record again. */
+function writeTombstone(reference: DocumentReference, workgroupId: string): Promise<boolean> {
+  const collection = reference.parent.id;
+  return getFirestore().runTransaction(async transaction => {
+    if ((await transaction.get(reference)).get('workgroupId') === workgroupId) return false;
+    transaction.set(
+      getFirestore().doc(`tombstones/${workgroupId}_${collection}_${reference.id}`),
+      addUpdatedAt({
+        workgroupId,
+        collection,
+        recordId: reference.id,
+        expiresAt: Timestamp.fromMillis(Date.now() + SYNC_RETENTION_MS),
+      }),
+    );
+    return true;
+  });
+}
+
+/** Every cached collection that allows deletes needs one, or other phones keep the record. */
+export function createDeletionTrigger(
+  documentPattern: string,
+  removeDependents?: RemoveDependents,
+) {
+  return onDocumentDeleted(
+    { document: documentPattern, retry: true },
+    async ({ data: document }) => {
+      const workgroupId: unknown = document?.get('workgroupId');
+      if (!document || typeof workgroupId !== 'string') return;
+      if (await writeTombstone(document.ref, workgroupId))
+        await removeDependents?.(workgroupId, document.id);
+    },
+  );
+}

@@ -1,0 +1,6 @@
+export type MediaAdapters = Record<never, never>;
+
+export function createMediaFunctions(adapters: MediaAdapters) {
+  void adapters;
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from './createMediaFunctions';
+
+export const mediaAdapters: MediaAdapters = {};

@@ -1,0 +1,34 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import type { DocumentPicker } from './Adapters';
+
+// Android providers report a CSV file under many MIME types, so the importer checks the content.
+const PICKER_TYPES = { csv: types.allFiles, pdf: types.pdf };
+
+export const nativeDocumentPicker: DocumentPicker = {
+  async pickDocument(type) {
+    try {
+      const [document] = await pick({ type: PICKER_TYPES[type] });
+      const name = document.name ?? `document.${type}`;
+      const [copy] = await keepLocalCopy({
+        files: [{ uri: document.uri, fileName: name }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+      return {
+        uri: copy.localUri,
+        name,
+        contentType: document.type ?? 'application/octet-stream',
+        sizeBytes: document.size ?? 0,
+      };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+};

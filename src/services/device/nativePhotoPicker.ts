@@ -1,0 +1,34 @@
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type { PhotoPicker } from './Adapters';
+
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: 2048,
+  maxHeight: 2048,
+  quality: 0.8,
+  // Transcodes HEIC, which portals and the PDF renderer cannot read, to JPEG.
+  assetRepresentationMode: 'compatible',
+} as const;
+
+export const nativePhotoPicker: PhotoPicker = {
+  async pickPhotos(source, maxCount) {
+    const { errorCode, assets = [] } = await (source === 'camera'
+      ? launchCamera(PICKER_OPTIONS)
+      : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
+    if (errorCode === 'permission') return { status: 'denied' };
+    if (errorCode) throw new Error(`Picking from source ${source} failed with code ${errorCode}`);
+    const files = assets.flatMap(({ uri, fileName = 'photo.jpg', type, fileSize = 0 }) =>
+      uri
+        ? [
+            {
+              uri,
+              name: fileName,
+              contentType: type === 'image/png' ? type : 'image/jpeg',
+              sizeBytes: fileSize,
+            },
+          ]
+        : [],
+    );
+    return { status: 'picked', files };
+  },
+};

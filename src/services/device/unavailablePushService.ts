@@ -1,0 +1,6 @@
+import type { PushService } from './PushService';
+
+export const unavailablePushService: PushService = {
+  register: () => Promise.reject(new Error('No PushService is configured')),
+  onMessage: () => () => undefined,
+};

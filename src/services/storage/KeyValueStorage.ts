@@ -1,0 +1,7 @@
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
