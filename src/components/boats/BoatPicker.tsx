@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getBoatTitle, getCoverUrl } from '../../domain/boat';
+import { filterByQuery } from '../../domain/searchText';
+import { useBoats, useBoatsById } from '../../hooks/useBoats';
+import { PickerField, type PickerFieldProps, type PickerSheetProps } from '../form';
+import { BottomSheet, PickerList } from '../ui';
+import { BoatThumbnail } from './BoatImage';
+
+function BoatPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) {
+  const { t } = useTranslation();
+  const boats = useBoats();
+  const [query, setQuery] = useState('');
+  const results = useMemo(() => filterByQuery(boats, query, getBoatTitle), [boats, query]);
+  return (
+    <PickerList
+      items={results}
+      searchPlaceholder={t('common.search')}
+      onChangeQuery={setQuery}
+      getKey={boat => boat.id}
+      getRowProps={boat => ({
+        title: getBoatTitle(boat),
+        leading: <BoatThumbnail url={getCoverUrl(boat)} />,
+        isSelected: boat.id === selectedValue,
+        onPress: () => {
+          onClose();
+          return onSelect(boat.id);
+        },
+      })}
+    />
+  );
+}
+
+export function BoatPickerSheet(props: PickerSheetProps) {
+  return (
+    <BottomSheet {...props} isTall>
+      <BoatPickerList {...props} />
+    </BottomSheet>
+  );
+}
+
+export function BoatField(props: PickerFieldProps) {
+  const boatsById = useBoatsById();
+  function getTitle(boatId: string) {
+    const boat = boatsById.get(boatId);
+    return boat && getBoatTitle(boat);
+  }
+  return (
+    <PickerField
+      {...props}
+      icon="boat-outline"
+      getText={getTitle}
+      renderSheet={sheetProps => <BoatPickerSheet {...sheetProps} />}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export { ChoiceField, MultiChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { DiscardGuard, useDiscardConfirmation } from './DiscardGuard';
+export { FieldFrame, FieldRow } from './FieldFrame';
+export { Form, useSubmit } from './Form';
+export { FormScreen } from './FormScreen';
+export { LocaleField, LocalePickerSheet } from './LocalePicker';
+export { LengthField, NumberField, PriceField } from './NumberField';
+export { PickerField, type PickerFieldProps, type PickerSheetProps } from './PickerField';
+export { SubmitButton } from './SubmitButton';
+export { EmailField, PasswordField, TextField } from './TextField';
+export { ToggleField } from './ToggleField';
+export { useFormField } from './useFormField';

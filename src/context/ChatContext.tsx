@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function ChatProvider({ children }: { children: ReactNode }) {
+  return children;
+}
+
+export function useUnreadMessageCount(): number {
+  return 0;
+}

@@ -1,0 +1,52 @@
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useSession } from '../context/SessionContext';
+import type { CollectionName, RecordOf } from '../domain/cachedCollections';
+import type { LocalStore, SyncStatus } from '../services/sync/LocalStore';
+
+/** `selectValue` must return the same reference while the store is unchanged. */
+function useStoreValue<Value>(selectValue: (store: LocalStore) => Value): Value {
+  const { store } = useSession().sync;
+  return useSyncExternalStore(store.subscribe, () => selectValue(store));
+}
+
+export function useRecordsById<Name extends CollectionName>(
+  name: Name,
+): ReadonlyMap<string, RecordOf<Name>> {
+  return useStoreValue(store => store.getRecords(name));
+}
+
+/** The records are in no particular order. */
+export function useRecords<Name extends CollectionName>(name: Name): readonly RecordOf<Name>[] {
+  const recordsById = useRecordsById(name);
+  return useMemo(() => [...recordsById.values()], [recordsById]);
+}
+
+export function useRecord<Name extends CollectionName>(
+  name: Name,
+  id: string | null | undefined,
+): RecordOf<Name> | undefined {
+  return useStoreValue(store => (id ? store.getRecords(name).get(id) : undefined));
+}
+
+/**
+ * The record as it was when an editor opened. An update must be computed against this version, or
+ * it would revert what a colleague changed meanwhile.
+ */
+export function useEditedRecord<Name extends CollectionName>(
+  name: Name,
+  id: string | undefined,
+): RecordOf<Name> | undefined {
+  const currentRecord = useRecord(name, id);
+  const [initialRecord, setInitialRecord] = useState(currentRecord);
+  if (currentRecord && !initialRecord) setInitialRecord(currentRecord);
+  return initialRecord;
+}
+
+/** False until the collection's first full load on this phone. */
+export function useIsLoaded(name: CollectionName): boolean {
+  return useStoreValue(store => store.isLoaded(name));
+}
+
+export function useSyncStatus(name: CollectionName, id: string): SyncStatus {
+  return useStoreValue(store => store.getSyncStatus(name, id));
+}

@@ -1,0 +1,1 @@
+export type BoatsRoutes = { BoatDetail: { boatId: string }; BoatEditor: { boatId?: string } };

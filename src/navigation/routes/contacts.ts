@@ -1,0 +1,4 @@
+export type ContactsRoutes = {
+  ContactDetail: { contactId: string };
+  ContactEditor: { contactId?: string };
+};

@@ -1,0 +1,1 @@
+export type TodayRoutes = Record<never, never>;

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, TextField } from '../../components/form';
+import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
+import { IconButton } from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
+import { boardInputSchema, type Board, type BoardInput } from '../../domain/board';
+import { createDefaultBoard } from '../../domain/defaultBoard';
+import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useFormat } from '../../hooks/useFormat';
+import { useEditedRecord, useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { createBoard, deleteBoard, updateBoard } from '../../services/boards';
+import { ColumnListField } from './ColumnListField';
+
+/** Offered for a board that has no cards and is not the last one. */
+function DeleteBoardButton({ board }: { board: Board }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const confirmDeletion = useDeleteConfirmation();
+  const hasCards = useRecords('cards').some(card => card.boardId === board.id);
+  const isLastBoard = useRecords('boards').length === 1;
+
+  async function deleteAndClose() {
+    if (!(await confirmDeletion(board.name, t('deals.deleteBoardMessage')))) return;
+    await deleteBoard(session, board);
+    navigation.goBack();
+  }
+
+  return hasCards || isLastBoard ? null : (
+    <IconButton icon="trash-outline" label={t('deals.deleteBoard')} onPress={deleteAndClose} />
+  );
+}
+
+export function BoardEditorScreen({ route, navigation }: ScreenProps<'BoardEditor'>) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const session = useSession();
+  const board = useEditedRecord('boards', route.params.boardId);
+  if (route.params.boardId && !board) return <MissingRecordScreen collection="boards" />;
+
+  async function saveBoard(input: BoardInput) {
+    if (board) {
+      await updateBoard(session, board, input);
+      navigation.goBack();
+    } else {
+      const boardId = await createBoard(session, input);
+      navigation.popTo('Tabs', { screen: 'Deals', params: { boardId } });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(board ? 'deals.editBoard' : 'deals.newBoard')}
+      schema={boardInputSchema}
+      initialValues={board ?? { ...createDefaultBoard(locale), name: '' }}
+      onSubmit={saveBoard}
+      headerControls={board && <DeleteBoardButton board={board} />}
+    >
+      <TextField name="name" label={t('deals.boardName')} autoCapitalize="sentences" />
+      <ColumnListField boardId={board?.id} />
+    </FormScreen>
+  );
+}
