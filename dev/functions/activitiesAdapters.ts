@@ -1,0 +1,3 @@
+import type { ActivitiesAdapters } from '../../functions/src/activities/createActivitiesFunctions';
+
+export const activitiesAdapters: ActivitiesAdapters = {};

@@ -1,0 +1,3 @@
+import type { ChatAdapters } from '../../functions/src/chat/createChatFunctions';
+
+export const chatAdapters: ChatAdapters = {};

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '../../functions/src/media/createMediaFunctions';
+
+export const mediaAdapters: MediaAdapters = {};

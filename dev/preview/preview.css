@@ -1,0 +1,26 @@
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/600.css';
+@import '@fontsource/roboto/700.css';
+
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+body {
+  margin: 0;
+  background: #cbd5e1;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  height: 100dvh;
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: clip;
+}
+
+* {
+  scrollbar-width: none;
+}

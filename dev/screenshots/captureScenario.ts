@@ -1,0 +1,64 @@
+import type { Browser, Page } from 'playwright-core';
+import { addUpdatedAt } from '../../functions/src/shared/records';
+import type { Locale } from '../../src/domain/locale';
+import { createI18n } from '../../src/i18n/createI18n';
+import { adminFirestore } from '../adminFirestore';
+import { createPhonePage, loadPreview, setPreviewOnline, signInToPreview } from '../browser';
+import { ACCOUNTS } from '../seed/accounts';
+import type { Scenario, ScreenState } from './Scenario';
+import { simulateBackendFault } from './simulateBackendFault';
+
+export const OUTPUT_DIRECTORY = 'dist/screenshots';
+const TRANSITION_DURATION_MS = 450;
+
+export interface Variant {
+  name: string;
+  locale?: Locale;
+  isDark?: boolean;
+  state?: ScreenState;
+}
+
+async function waitUntilSettled(page: Page, loadingLabel: string | null): Promise<void> {
+  if (loadingLabel)
+    await page
+      .getByRole('progressbar', { name: loadingLabel })
+      .first()
+      .waitFor({ state: 'hidden', timeout: 25_000 });
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForFunction(
+    () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
+  );
+}
+
+export async function captureScenario(
+  browser: Browser,
+  scenario: Scenario,
+  { name, locale = 'en', isDark, state }: Variant,
+): Promise<void> {
+  const { t } = createI18n(locale);
+  const { account: accountName = 'admin', route } = scenario;
+  const loadingLabel = state === 'loading' ? null : t('common.loading');
+  const page = await createPhonePage(browser, {
+    locale,
+    colorScheme: isDark ? 'dark' : 'light',
+    deviceScaleFactor: 1.5,
+    ...(locale !== 'en' && { viewport: { width: 320, height: 690 } }),
+  });
+  try {
+    if (state === 'loading' || state === 'error') await simulateBackendFault(page, state);
+    if (accountName === null) {
+      await loadPreview(page);
+    } else {
+      const account = ACCOUNTS[state === 'empty' ? 'empty' : accountName];
+      await adminFirestore.doc(`users/${account.id}`).update(addUpdatedAt({ locale }));
+      await signInToPreview(page, account.email, route);
+    }
+    await waitUntilSettled(page, loadingLabel);
+    if (state === 'offline') await setPreviewOnline(page, false);
+    await scenario.prepare?.(page, t);
+    if (scenario.prepare || state === 'offline') await waitUntilSettled(page, loadingLabel);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${name}.png` });
+  } finally {
+    await page.close();
+  }
+}

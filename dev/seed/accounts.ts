@@ -1,0 +1,108 @@
+import type { UserFields } from '../../functions/src/provisioning/provisionUser';
+import type { WorkgroupFields } from '../../functions/src/provisioning/provisionWorkgroup';
+
+export const TEST_PASSWORD = 'keelson-dev';
+
+export const WORKGROUPS = {
+  brokerage: {
+    id: 'tigullio',
+    name: 'Tigullio Yachts',
+    country: 'IT',
+    languages: ['en', 'it', 'de', 'fr'],
+    address: 'Calata del Porto 12',
+    postcode: '16033',
+    town: 'Lavagna',
+    phone: '+39 0185 555 010',
+    email: 'info@tigullio.example',
+  },
+  shipyard: {
+    id: 'levante',
+    name: 'Cantiere Levante',
+    country: 'IT',
+    languages: ['en', 'it'],
+    address: 'Viale San Bartolomeo 40',
+    postcode: '19126',
+    town: 'La Spezia',
+    phone: '+39 0187 555 020',
+    email: 'sales@levante.example',
+  },
+  partner: {
+    id: 'azur',
+    name: 'Azur Marine',
+    country: 'FR',
+    languages: ['en', 'fr'],
+    address: '8 quai des Pêcheurs',
+    postcode: '06600',
+    town: 'Antibes',
+    phone: '+33 4 65 71 00 30',
+    email: 'contact@azur.example',
+  },
+  empty: { id: 'noordzee', name: 'Noordzee Jachten', country: 'NL', languages: ['en', 'nl'] },
+} satisfies Record<string, WorkgroupFields>;
+
+export const ACCOUNTS = {
+  admin: {
+    id: 'giulia',
+    workgroupId: 'tigullio',
+    name: 'Giulia Conti',
+    email: 'giulia@tigullio.example',
+    role: 'admin',
+    locale: 'en',
+    description: 'Admin of the brokerage',
+  },
+  member: {
+    id: 'luca',
+    workgroupId: 'tigullio',
+    name: 'Luca Ferri',
+    email: 'luca@tigullio.example',
+    role: 'member',
+    locale: 'en',
+    description: 'Member',
+  },
+  italianMember: {
+    id: 'sara',
+    workgroupId: 'tigullio',
+    name: 'Sara Marchetti',
+    email: 'sara@tigullio.example',
+    role: 'member',
+    locale: 'it',
+    description: 'Member, in Italian',
+  },
+  inactive: {
+    id: 'davide',
+    workgroupId: 'tigullio',
+    name: 'Davide Neri',
+    email: 'davide@tigullio.example',
+    role: 'member',
+    locale: 'en',
+    active: false,
+    description: 'Inactive account',
+  },
+  shipyard: {
+    id: 'paolo',
+    workgroupId: 'levante',
+    name: 'Paolo Bianchi',
+    email: 'paolo@levante.example',
+    role: 'admin',
+    locale: 'en',
+    description: 'Shipyard (external user)',
+  },
+  partner: {
+    id: 'claire',
+    workgroupId: 'azur',
+    name: 'Claire Dubois',
+    email: 'claire@azur.example',
+    role: 'admin',
+    locale: 'en',
+    description: 'Second brokerage',
+  },
+  empty: {
+    id: 'femke',
+    workgroupId: 'noordzee',
+    name: 'Femke de Vries',
+    email: 'femke@noordzee.example',
+    role: 'admin',
+    locale: 'en',
+    description: 'Empty workgroup',
+  },
+} satisfies Record<string, Omit<UserFields, 'password'> & { description: string }>;

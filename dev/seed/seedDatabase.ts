@@ -1,0 +1,19 @@
+import '../adminFirestore';
+import { seedAccounts } from './seedAccounts';
+import { seedActivities } from './seedActivities';
+import { seedBoats } from './seedBoats';
+import { seedChat } from './seedChat';
+import { seedContacts } from './seedContacts';
+import { seedDeals } from './seedDeals';
+import { seedEncyclopaedia } from './seedEncyclopaedia';
+
+/** Fills empty emulators with fictional sample data. */
+export async function seedDatabase(): Promise<void> {
+  await seedAccounts();
+  await seedBoats();
+  await seedContacts();
+  await seedDeals();
+  await seedActivities();
+  await seedEncyclopaedia();
+  await seedChat();
+}
