@@ -1,7 +1,8 @@
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
 
 export class MemoryStorage implements KeyValueStorage {
-  constructor(readonly entries = new Map<string, string>()) {}
+  readonly entries = new Map<string, string>();
+  writtenByteCount = 0;
 
   getAllKeys(): Promise<string[]> {
     return Promise.resolve([...this.entries.keys()]);
@@ -14,6 +15,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   setMany(entries: Record<string, string>): Promise<void> {
+    this.writtenByteCount += Buffer.byteLength(Object.values(entries).join(''));
     Object.entries(entries).forEach(([key, value]) => this.entries.set(key, value));
     return Promise.resolve();
   }

@@ -42,7 +42,6 @@ export async function waitUntilSynced({ sync }: Session): Promise<void> {
 export class TestDevice {
   readonly name = randomUUID();
   readonly backend = createEmulatorBackend(inMemoryPersistence, this.name);
-  readonly storage = new MemoryStorage();
   readonly fileStore = new MemoryFileStore();
   readonly isOnline = new ObservableValue(true);
   readonly pushService = createFakePushService(this.name);
@@ -55,27 +54,31 @@ export class TestDevice {
   readonly sharedTexts: string[] = [];
   readonly openedUrls: string[] = [];
 
-  readonly adapters: Adapters = {
-    storage: this.storage,
-    isOnline: this.isOnline,
-    fileStore: this.fileStore,
-    mediaStore: createFakeMediaStore(this.fileStore),
-    pushService: this.pushService,
-    photoPicker: { pickPhotos: () => Promise.resolve(this.photoPickerResult) },
-    documentPicker: { pickDocument: () => Promise.resolve(this.pickedDocument) },
-    shareSheet: {
-      shareFile: file => recordCall(this.sharedFiles, file, this.shareResult),
-      shareText: text => recordCall(this.sharedTexts, text, this.shareResult),
-    },
-    systemLinks: {
-      openUrl: url => recordCall(this.openedUrls, url, undefined),
-      openAppSettings: () => recordCall(this.openedUrls, 'app-settings:', undefined),
-    },
-    PdfView: () => null,
-  };
-
+  readonly adapters: Adapters;
   /** Runs the app's services with no screens. */
-  sessionManager = new SessionManager(this.backend, this.adapters);
+  sessionManager: SessionManager;
+
+  constructor(readonly storage = new MemoryStorage()) {
+    this.adapters = {
+      storage: this.storage,
+      isOnline: this.isOnline,
+      fileStore: this.fileStore,
+      mediaStore: createFakeMediaStore(this.fileStore),
+      pushService: this.pushService,
+      photoPicker: { pickPhotos: () => Promise.resolve(this.photoPickerResult) },
+      documentPicker: { pickDocument: () => Promise.resolve(this.pickedDocument) },
+      shareSheet: {
+        shareFile: file => recordCall(this.sharedFiles, file, this.shareResult),
+        shareText: text => recordCall(this.sharedTexts, text, this.shareResult),
+      },
+      systemLinks: {
+        openUrl: url => recordCall(this.openedUrls, url, undefined),
+        openAppSettings: () => recordCall(this.openedUrls, 'app-settings:', undefined),
+      },
+      PdfView: () => null,
+    };
+    this.sessionManager = new SessionManager(this.backend, this.adapters);
+  }
 
   /** Signs in with no screens, and waits for the first sync. */
   async signIn({ email }: { email: string }): Promise<Session> {

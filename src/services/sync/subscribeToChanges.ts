@@ -18,7 +18,7 @@ import type { CollectionCache } from './CollectionCache';
 import type { SyncContext } from './commitMutation';
 
 // serverTimestamp() is request time, not commit time, so the cursor trails the server's clock.
-const CURSOR_OVERLAP_MS = 5_000;
+export const CURSOR_OVERLAP_MS = 5_000;
 
 interface ChangeSubscription {
   name: CollectionName;
