@@ -9,6 +9,7 @@ import { createDeletionFunctions } from './deletion/createDeletionFunctions';
 import { createEncyclopaediaFunctions } from './encyclopaedia/createEncyclopaediaFunctions';
 import { createMatchesFunctions } from './matches/createMatchesFunctions';
 import { createMediaFunctions, type MediaAdapters } from './media/createMediaFunctions';
+import { createMembersFunctions } from './members/createMembersFunctions';
 
 type FunctionAdapters = ActivitiesAdapters & ChatAdapters & MediaAdapters;
 
@@ -22,5 +23,6 @@ export function createFunctions(adapters: FunctionAdapters) {
     ...createEncyclopaediaFunctions(),
     ...createMatchesFunctions(),
     ...createMediaFunctions(adapters),
+    ...createMembersFunctions(),
   };
 }

@@ -1,6 +1,8 @@
+import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { queryWorkgroup } from '../shared/records';
 import { deleteMatching, replaceFieldValue } from '../shared/updateInBatches';
 import { createDeletionTrigger } from './createDeletionTrigger';
+import { handleBoardDeletion } from './handleBoardDeletion';
 
 async function removeContactReferences(workgroupId: string, contactId: string): Promise<void> {
   await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'contactId', contactId, null);
@@ -25,7 +27,10 @@ export function createDeletionFunctions() {
     onBoatDeleted: createDeletionTrigger('boats/{boatId}', removeBoatReferences),
     onLinkDeleted: createDeletionTrigger('contactBoatLinks/{linkId}'),
     onActivityDeleted: createDeletionTrigger('activities/{activityId}'),
-    onBoardDeleted: createDeletionTrigger('boards/{boardId}'),
+    onBoardDeleted: onDocumentDeleted(
+      { document: 'boards/{boardId}', retry: true },
+      ({ data }) => data && handleBoardDeletion(data),
+    ),
     onCardDeleted: createDeletionTrigger('boards/{boardId}/cards/{cardId}'),
   };
 }

@@ -1,4 +1,9 @@
-import { getFirestore, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { SYNC_RETENTION_MS } from '../../../src/domain/tombstone';
 import { addUpdatedAt } from '../shared/records';
@@ -23,6 +28,17 @@ function writeTombstone(reference: DocumentReference, workgroupId: string): Prom
   });
 }
 
+/** `document` is the record's last version before the delete. */
+export async function handleDeletion(
+  document: DocumentSnapshot,
+  removeDependents?: RemoveDependents,
+): Promise<void> {
+  const workgroupId: unknown = document.get('workgroupId');
+  if (typeof workgroupId === 'string' && (await writeTombstone(document.ref, workgroupId))) {
+    await removeDependents?.(workgroupId, document.id);
+  }
+}
+
 /** Every cached collection that allows deletes needs one, or other phones keep the record. */
 export function createDeletionTrigger(
   documentPattern: string,
@@ -30,11 +46,6 @@ export function createDeletionTrigger(
 ) {
   return onDocumentDeleted(
     { document: documentPattern, retry: true },
-    async ({ data: document }) => {
-      const workgroupId: unknown = document?.get('workgroupId');
-      if (!document || typeof workgroupId !== 'string') return;
-      if (await writeTombstone(document.ref, workgroupId))
-        await removeDependents?.(workgroupId, document.id);
-    },
+    ({ data }) => data && handleDeletion(data, removeDependents),
   );
 }
