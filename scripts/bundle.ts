@@ -19,6 +19,7 @@ for (const platform of ['android', 'ios']) {
       '--dev=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
     ],
     { stdio: 'inherit' },
   );

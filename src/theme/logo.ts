@@ -1,4 +1,5 @@
 export const LOGO_SIZE = 100;
+export const LOGO_CORNER_RADIUS = 24;
 
 /** Two sails above a hull and keel, as SVG path data in a LOGO_SIZE square. */
 export const LOGO_PATH =
