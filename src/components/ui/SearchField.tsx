@@ -13,14 +13,15 @@ const SEARCH_THROTTLE_MS = 80;
 
 interface SearchFieldProps {
   placeholder: string;
+  initialQuery?: string;
   /** Throttled. Pass a stable function, such as a state setter. */
   onChangeQuery: (query: string) => void;
 }
 
-export function SearchField({ placeholder, onChangeQuery }: SearchFieldProps) {
+export function SearchField({ placeholder, initialQuery = '', onChangeQuery }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialQuery);
   const publishQuery = useMemo(() => throttle(onChangeQuery, SEARCH_THROTTLE_MS), [onChangeQuery]);
   useEffect(() => () => publishQuery.cancel(), [publishQuery]);
 
