@@ -10,11 +10,10 @@ const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'post',
   async transform(code, filename) {
-    if (
-      filename.includes('node_modules') ||
-      !/react-native-(reanimated|gesture-handler)/.test(code)
-    )
-      return null;
+    const hasWorklets = filename.includes('node_modules')
+      ? filename.includes('react-native-sortables/dist')
+      : /react-native-(reanimated|gesture-handler)/.test(code);
+    if (!hasWorklets) return null;
     const result = await transformAsync(code, {
       filename,
       configFile: false,
@@ -36,7 +35,13 @@ export default defineConfig(({ mode }) => {
     plugins: [react(), workletsPlugin],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
-    optimizeDeps: { rolldownOptions: { resolve: { extensions }, transform: { define } } },
+    optimizeDeps: {
+      rolldownOptions: {
+        plugins: [workletsPlugin],
+        resolve: { extensions },
+        transform: { define },
+      },
+    },
     build: { outDir: '../../dist/preview', emptyOutDir: true, reportCompressedSize: false },
   };
 });

@@ -1,6 +1,7 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
 import { createEmulatorBackend } from '../../dev/createEmulatorBackend';
 import { createFakeMediaStore } from '../../dev/fakes/createFakeMediaStore';
 import { createFakePushService } from '../../dev/fakes/createFakePushService';
@@ -75,7 +76,7 @@ export class TestDevice {
         openUrl: url => recordCall(this.openedUrls, url, undefined),
         openAppSettings: () => recordCall(this.openedUrls, 'app-settings:', undefined),
       },
-      PdfView: () => null,
+      PdfView: props => createElement('PdfView', { testID: 'pdf-view', ...props }),
     };
     this.sessionManager = new SessionManager(this.backend, this.adapters);
   }

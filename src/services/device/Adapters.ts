@@ -52,6 +52,7 @@ export interface SystemLinks {
 
 export interface PdfViewProps {
   uri: string;
+  onLoad: () => void;
   onError: () => void;
 }
 
