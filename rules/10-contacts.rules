@@ -37,15 +37,21 @@
         return isCaller(resource.data.byUserId) && resource.data.type in ['note', 'call'];
       }
 
+      function hasNoTranslations() {
+        return request.resource.data.get('translations', {}) == {};
+      }
+
       allow read: if isWorkgroupRecord();
       allow create: if isWorkgroupCreate() && isCaller(getField('byUserId'))
         && createsOnly(['type', 'contactId', 'boatId', 'text', 'lang', 'at', 'byUserId', 'cardId',
           'fromColumnName', 'toColumnName', 'quoteId', 'translations'])
         && getField('type') in ['call', 'note', 'email', 'quote_sent', 'stage_change']
-        && request.resource.data.get('translations', {}) == {}
+        && hasNoTranslations()
         && getField('at') is timestamp && isText('text', 10000);
-      allow update: if isWorkgroupUpdate() && isOwnNoteOrCall() && changesOnly(['text'])
-        && isText('text', 10000);
+      // Only the server stores a translation, and an edit must clear those of the previous text.
+      allow update: if isWorkgroupUpdate() && isOwnNoteOrCall()
+        && changesOnly(['text', 'lang', 'translations']) && hasNoTranslations()
+        && isText('text', 10000) && isText('lang', 20);
       allow delete: if isAlreadyDeleted() || (isWorkgroupRecord() && isOwnNoteOrCall());
     }
 

@@ -1,4 +1,10 @@
-import { EMPTY_HABITS, type Habits } from '../../src/domain/contact';
+import {
+  buildMatchesDocument,
+  getMatchesReference,
+} from '../../functions/src/matches/matchesDocument';
+import { fetchDocuments, queryWorkgroup } from '../../functions/src/shared/records';
+import { boatSchema } from '../../src/domain/boat';
+import { contactSchema, EMPTY_HABITS, type Habits } from '../../src/domain/contact';
 import { LOCALES, type Locale } from '../../src/domain/locale';
 import { writeRecords } from '../writeRecords';
 import { ACCOUNTS, WORKGROUPS } from './accounts';
@@ -109,10 +115,19 @@ function createContact(lang: Locale, name: string, index: number) {
 }
 
 export async function seedContacts(): Promise<void> {
-  await writeRecords(
-    'contacts',
-    LOCALES.flatMap(locale =>
-      CLIENTS_BY_LOCALE[locale].names.map((name, index) => createContact(locale, name, index)),
+  const contacts = LOCALES.flatMap(locale =>
+    CLIENTS_BY_LOCALE[locale].names.map((name, index) => createContact(locale, name, index)),
+  );
+  // Each match dates from its boat's creation. The triggers alone would make all of them new.
+  const boats = await fetchDocuments(boatSchema, queryWorkgroup('boats', WORKGROUPS.brokerage.id));
+  const inventory = { boats, ownership: new Set<string>() };
+  const matchTimes = Object.fromEntries(boats.map(boat => [boat.id, boat.createdAt]));
+  await Promise.all(
+    contacts.map(contact =>
+      getMatchesReference(contact.id).set(
+        buildMatchesDocument(contactSchema.parse(contact), inventory, Date.now(), matchTimes),
+      ),
     ),
   );
+  await writeRecords('contacts', contacts);
 }

@@ -44,13 +44,16 @@ export const contactSchema = workgroupRecordSchema.extend({
 });
 export type Contact = z.infer<typeof contactSchema>;
 
+/** Applies to `phones` and to `emails`. */
+export const MAX_ADDRESS_COUNT = 20;
+
 export const phoneInput = shortTextInput.regex(/(\d\D*){3}/, 'validation.phone');
 
 export const contactInputSchema = z.object({
   name: requiredTextInput,
   company: shortTextInput,
-  phones: z.array(phoneInput).max(20),
-  emails: z.array(emailInput).max(20),
+  phones: z.array(phoneInput).max(MAX_ADDRESS_COUNT),
+  emails: z.array(emailInput).max(MAX_ADDRESS_COUNT),
   tags: z.array(requiredTextInput).max(50),
   lang: localeSchema.nullable(),
   habits: z

@@ -1,26 +1,25 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterByQuery } from '../../domain/searchText';
-import { useRecords, useRecordsById } from '../../hooks/useRecords';
+import { useContactSearch } from '../../hooks/useContactSearch';
+import { useRecordsById } from '../../hooks/useRecords';
 import { PickerField, type PickerFieldProps, type PickerSheetProps } from '../form';
 import { Avatar, BottomSheet, PickerList } from '../ui';
+import { useContactSubtitle } from './useContactSubtitle';
 
 function ContactPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) {
   const { t } = useTranslation();
-  const contacts = useRecords('contacts');
+  const getSubtitle = useContactSubtitle();
   const [query, setQuery] = useState('');
-  const results = useMemo(
-    () => filterByQuery(contacts, query, contact => contact.name),
-    [contacts, query],
-  );
+  const { contacts, getExcerpts } = useContactSearch(query);
   return (
     <PickerList
-      items={results}
-      searchPlaceholder={t('common.search')}
+      items={contacts}
+      searchPlaceholder={t('contacts.searchPlaceholder')}
       onChangeQuery={setQuery}
       getKey={contact => contact.id}
       getRowProps={contact => ({
         title: contact.name,
+        subtitle: getSubtitle(contact, getExcerpts(contact)),
         leading: <Avatar name={contact.name} />,
         isSelected: contact.id === selectedValue,
         onPress: () => {

@@ -1,4 +1,6 @@
 export type ContactsRoutes = {
   ContactDetail: { contactId: string };
   ContactEditor: { contactId?: string };
+  /** With `activityId`, edits that note or the outcome of that call. */
+  NoteEditor: { contactId: string; activityId?: string };
 };

@@ -1,11 +1,91 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '../../components/ui';
+import { EmptySection } from '../../components/contacts/EmptySection';
+import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { DealRow } from '../../components/deals/DealRow';
+import { CacheLoadState } from '../../components/sync/CacheLoadState';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { Screen, ScreenContent } from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
+import { listDueCards, listOpenEnquiries } from '../../domain/agenda';
+import { useOpenCards } from '../../hooks/useOpenCards';
+import { useIsLoaded, useRecordsById } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { EnquiryRow } from './EnquiryRow';
+import { SuggestionsSection } from './SuggestionsSection';
+import { TodayHeader } from './TodayHeader';
+import { useCurrentTime } from './useCurrentTime';
+import { useRecentActivities } from './useRecentActivities';
+
+function DeadlinesSection() {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const today = useToday();
+  const openCards = useOpenCards();
+  const contactsById = useRecordsById('contacts');
+  const cards = useMemo(
+    () => listDueCards(openCards, contactsById, userId, today),
+    [openCards, contactsById, userId, today],
+  );
+  return (
+    <PreviewSection
+      title={t('today.deadlines')}
+      items={cards}
+      previewCount={3}
+      getKey={card => card.id}
+      renderRow={card => <DealRow card={card} />}
+    >
+      {cards.length === 0 && (
+        <EmptySection icon="calendar-outline" message={t('today.noDeadlines')} />
+      )}
+    </PreviewSection>
+  );
+}
+
+function EnquiriesSection({ now }: { now: number }) {
+  const { t } = useTranslation();
+  const activities = useRecentActivities();
+  const contactsById = useRecordsById('contacts');
+  const enquiries = useMemo(
+    () => listOpenEnquiries(activities, contactsById, now),
+    [activities, contactsById, now],
+  );
+  return (
+    <PreviewSection
+      title={t('today.enquiries')}
+      items={enquiries}
+      previewCount={5}
+      getKey={({ enquiry }) => enquiry.id}
+      renderRow={openEnquiry => <EnquiryRow {...openEnquiry} />}
+    >
+      {enquiries.length === 0 && (
+        <EmptySection icon="globe-outline" message={t('today.noEnquiries')} />
+      )}
+    </PreviewSection>
+  );
+}
 
 export function TodayScreen() {
-  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const isLoaded = [
+    useIsLoaded('contacts'),
+    useIsLoaded('boards'),
+    useIsLoaded('cards'),
+    useIsLoaded('activities'),
+  ].every(Boolean);
   return (
     <Screen>
-      <TabHeader title={t('common.today')} />
+      <TodayHeader now={now} />
+      <OfflineBanner />
+      {isLoaded ? (
+        <ScreenContent>
+          <SuggestionsSection />
+          <DeadlinesSection />
+          <EnquiriesSection now={now} />
+        </ScreenContent>
+      ) : (
+        <CacheLoadState />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,43 @@
+import uFuzzy from '@leeoniya/ufuzzy';
+import type { Contact } from '../contact';
+import type { SearchEntry } from './searchEntry';
+
+const TYPO_WORD_PATTERN = /^[a-z]{4,30}$/;
+
+// intraMode 1 allows one insertion, deletion, substitution or transposition after the first letter.
+const typoMatcher = new uFuzzy({ intraMode: 1 });
+
+function filterByMistypedName(entries: readonly SearchEntry[], word: string): SearchEntry[] {
+  if (!TYPO_WORD_PATTERN.test(word)) return [];
+  const wordStart = ` ${word.charAt(0)}`;
+  const candidates = entries.filter(entry => entry.nameText.includes(wordStart));
+  const names = candidates.map(entry => entry.nameText);
+  return (typoMatcher.filter(names, word) ?? []).flatMap(index => candidates[index] ?? []);
+}
+
+function filterByWord(entries: readonly SearchEntry[], word: string): readonly SearchEntry[] {
+  const exactMatches = entries.filter(entry => entry.text.includes(word));
+  return exactMatches.length > 0 ? exactMatches : filterByMistypedName(entries, word);
+}
+
+/** A stable partition: `word` starts a word of the name, is inside the name, or is elsewhere. */
+function rankByName(entries: readonly SearchEntry[], word: string): readonly SearchEntry[] {
+  const wordStart = ` ${word}`;
+  const prefixMatches: SearchEntry[] = [];
+  const infixMatches: SearchEntry[] = [];
+  const otherMatches: SearchEntry[] = [];
+  entries.forEach(entry => {
+    if (!entry.nameText.includes(word)) otherMatches.push(entry);
+    else if (entry.nameText.includes(wordStart)) prefixMatches.push(entry);
+    else infixMatches.push(entry);
+  });
+  return prefixMatches.concat(infixMatches, otherMatches);
+}
+
+/** Returns the contacts that match all `words`, with name matches first. */
+export function searchEntries(entries: readonly SearchEntry[], words: string[]): Contact[] {
+  // The longest word is usually the rarest, which leaves the fewest entries for the others.
+  const longestFirst = [...words].sort((a, b) => b.length - a.length);
+  const matches = longestFirst.reduce(filterByWord, entries);
+  return longestFirst.reduceRight(rankByName, matches).map(entry => entry.contact);
+}

@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactSubtitle } from '../../components/contacts/useContactSubtitle';
+import {
+  Chip,
+  ChipBar,
+  NoResultsState,
+  RowGroupItem,
+  ScreenList,
+  ScreenToolbar,
+  SearchField,
+} from '../../components/ui';
+import type { Contact } from '../../domain/contact';
+import { useContactSearch } from '../../hooks/useContactSearch';
+import { useFormat } from '../../hooks/useFormat';
+import { ContactRow } from './ContactRow';
+import { useTags } from './useTags';
+
+/** A rarer tag is found by typing it. */
+const MAX_TAG_CHIP_COUNT = 30;
+
+export function ContactList() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const getSubtitle = useContactSubtitle();
+  const listRef = useRef<FlashListRef<Contact>>(null);
+  const [query, setQuery] = useState('');
+  const [selectedTag, setSelectedTag] = useState<string>();
+  const tags = useTags().slice(0, MAX_TAG_CHIP_COUNT);
+  // The selected tag disappears when its last contact loses it.
+  const activeTag = tags.find(tag => tag === selectedTag);
+  const { contacts, getExcerpts } = useContactSearch(query);
+  const results = useMemo(
+    () => (activeTag ? contacts.filter(contact => contact.tags.includes(activeTag)) : contacts),
+    [contacts, activeTag],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, activeTag]);
+
+  return (
+    <>
+      <ScreenToolbar>
+        <SearchField placeholder={t('contacts.searchPlaceholder')} onChangeQuery={setQuery} />
+      </ScreenToolbar>
+      {tags.length > 0 && (
+        <ChipBar>
+          <Chip
+            label={t('contacts.showAll', { total: formatNumber(contacts.length) })}
+            isSelected={!activeTag}
+            onPress={() => setSelectedTag(undefined)}
+          />
+          {tags.map(tag => (
+            <Chip
+              key={tag}
+              label={tag}
+              isSelected={tag === activeTag}
+              onPress={() => setSelectedTag(tag === activeTag ? undefined : tag)}
+            />
+          ))}
+        </ChipBar>
+      )}
+      {results.length === 0 ? (
+        <NoResultsState />
+      ) : (
+        <ScreenList
+          ref={listRef}
+          data={results}
+          keyExtractor={contact => contact.id}
+          renderItem={({ item: contact, index }) => (
+            <RowGroupItem index={index} rowCount={results.length}>
+              <ContactRow contact={contact} subtitle={getSubtitle(contact, getExcerpts(contact))} />
+            </RowGroupItem>
+          )}
+        />
+      )}
+    </>
+  );
+}

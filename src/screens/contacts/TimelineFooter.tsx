@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptySection } from '../../components/contacts/EmptySection';
+import { Button, SectionLoadState, Skeleton, Stack, Text } from '../../components/ui';
+import { spacing } from '../../theme/tokens';
+import type { Timeline } from './useTimeline';
+
+export function TimelineFooter({ timeline }: { timeline: Timeline }) {
+  const { t } = useTranslation();
+  const { activities, remoteStatus } = timeline;
+  const isEmpty = activities.length === 0;
+  return (
+    <Stack gap="sm" style={!isEmpty && styles.belowRows}>
+      {isEmpty && remoteStatus === 'loading' && <Skeleton rowCount={1} />}
+      {isEmpty && remoteStatus !== 'loading' && (
+        <EmptySection icon="time-outline" message={t('contacts.noActivity')} />
+      )}
+      {timeline.hasNextPage && (
+        <Button
+          variant="neutral"
+          label={t('contacts.showEarlier')}
+          onPress={timeline.loadNextPage}
+        />
+      )}
+      {remoteStatus === 'error' && <SectionLoadState status="error" onRetry={timeline.reload} />}
+      {remoteStatus === 'offline' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('contacts.timelineOffline')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ belowRows: { paddingTop: spacing.md } });
