@@ -78,6 +78,9 @@ const BUYER_PROFILES: Partial<Habits>[] = [
   { boatTypes: ['sail', 'catamaran'], lengthMinM: 12, lengthMaxM: 14, budgetMax: 500_000 },
 ];
 
+/** Keeps the first clients of each language from all wanting the same boat. */
+const PROFILE_OFFSETS: Record<Locale, number> = { it: 0, de: 0, fr: 0, nl: 2, en: 3, es: 4, ru: 5 };
+
 const OWNERS = [
   ACCOUNTS.admin,
   ACCOUNTS.admin,
@@ -89,7 +92,7 @@ const OWNERS = [
 function createContact(lang: Locale, name: string, index: number) {
   const { phonePrefix, ports } = CLIENTS_BY_LOCALE[lang];
   const id = createSeedId(name);
-  const profile = BUYER_PROFILES[index % BUYER_PROFILES.length];
+  const profile = BUYER_PROFILES[(index + PROFILE_OFFSETS[lang]) % BUYER_PROFILES.length];
   return {
     id,
     workgroupId: WORKGROUPS.brokerage.id,
@@ -109,7 +112,7 @@ function createContact(lang: Locale, name: string, index: number) {
     ],
     habits: { ...EMPTY_HABITS, ...profile, homePort: ports[index % ports.length] },
     ownerUserId: OWNERS[index % OWNERS.length]?.id,
-    lastContactAt: getTimeDaysAgo(2 + ((index * 7 + name.length * 3) % 45)),
+    lastContactAt: getTimeDaysAgo(2 + ((index * 7 + name.length * 3) % 38)),
     createdAt: getTimeDaysAgo(60 + index * 20),
   };
 }

@@ -16,7 +16,7 @@ export const ContactRow = memo(function ContactRow({ contact, subtitle }: Contac
       title={contact.name}
       subtitle={subtitle}
       leading={<Avatar name={contact.name} />}
-      control={<SyncBadge collection="contacts" id={contact.id} />}
+      trailing={<SyncBadge collection="contacts" id={contact.id} />}
       onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
     />
   );

@@ -9,7 +9,7 @@ export function ValueGrid({
   items: { label: string; value: string | null | undefined }[];
 }) {
   return (
-    <Inline wrap style={styles.grid}>
+    <Inline wrap gap="md" style={styles.grid}>
       {items.map(({ label, value }) =>
         value ? <LabeledValue key={label} label={label} value={value} style={styles.item} /> : null,
       )}
@@ -18,6 +18,6 @@ export function ValueGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', columnGap: spacing.xxl, rowGap: spacing.md },
-  item: { maxWidth: '100%' },
+  grid: { alignItems: 'flex-start' },
+  item: { flexGrow: 1, maxWidth: '100%', paddingRight: spacing.xs },
 });
