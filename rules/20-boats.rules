@@ -7,9 +7,16 @@
           'ownerContactId', 'sharedToMarketplace'];
       }
 
+      function hasValidMaps() {
+        let boat = request.resource.data;
+        return isMap('specs') && (getField('specs') == null || boat.specs.size() <= 100)
+          && isMap('location') && isMap('description');
+      }
+
       function isValidBoat() {
         return (isRequiredText('make') || isRequiredText('model')) && isAmount('priceEur')
-          && isAmount('lengthM') && isList('photos', 30) && isMap('specs')
+          && isAmount('lengthM') && isList('photos', 30) && hasValidMaps()
+          && request.resource.data.get('sharedToMarketplace', false) is bool
           && getField('status') in ['draft', 'available', 'under_offer', 'sold'];
       }
 

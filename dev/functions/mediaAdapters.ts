@@ -1,3 +1,12 @@
 import type { MediaAdapters } from '../../functions/src/media/createMediaFunctions';
+import { MEDIA_URL } from '../config';
 
-export const mediaAdapters: MediaAdapters = {};
+/** The development server checks no signatures. */
+export const mediaAdapters: MediaAdapters = {
+  mediaSecrets: [],
+  mediaBucket: {
+    getBaseUrl: () => MEDIA_URL,
+    signUpload: ({ path }) => Promise.resolve(`${MEDIA_URL}/${path}`),
+    signRemoval: path => Promise.resolve(`${MEDIA_URL}/${path}`),
+  },
+};

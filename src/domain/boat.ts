@@ -15,8 +15,10 @@ import {
   storedTimestamp,
   workgroupRecordSchema,
 } from './fields';
+import type { User } from './user';
 
 export const MAX_PHOTO_COUNT = 30;
+export const MAX_SPEC_COUNT = 100;
 
 export const boatTypeSchema = z.enum(['motor', 'sail', 'catamaran', 'rib', 'other']);
 export const boatStatusSchema = z.enum(['draft', 'available', 'under_offer', 'sold']);
@@ -134,4 +136,39 @@ export function sortPhotos(photos: readonly Photo[]): Photo[] {
 
 export function getCoverUrl(boat: Pick<Boat, 'photos'>): string | null {
   return sortPhotos(boat.photos)[0]?.url ?? null;
+}
+
+/** Sorted by label, because Firestore does not keep the order of a map. */
+export function listFreeFormSpecs(boat: Pick<Boat, 'specs'>): { label: string; value: string }[] {
+  return Object.entries(boat.specs)
+    .map(([label, value]) => ({ label, value }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+}
+
+/** Whether other workgroups can read the boat. */
+export function isOnMarketplace(boat: Pick<Boat, 'sharedToMarketplace' | 'status'>): boolean {
+  return boat.sharedToMarketplace && ['available', 'under_offer'].includes(boat.status);
+}
+
+export function canDeleteBoat(user: User, boat: Boat): boolean {
+  return (
+    user.workgroupId === boat.workgroupId &&
+    (user.role === 'admin' || user.id === boat.listerUserId)
+  );
+}
+
+/** A draft of a similar boat. The name and the owner identify one hull, so they are not copied. */
+export function createBoatCopy(boat: Boat): BoatInput {
+  const {
+    id,
+    workgroupId,
+    listerUserId,
+    importId,
+    createdAt,
+    updatedAt,
+    photos,
+    sharedToMarketplace,
+    ...input
+  } = boat;
+  return { ...input, name: '', status: 'draft', ownerContactId: null };
 }

@@ -1,6 +1,38 @@
-export type MediaAdapters = Record<never, never>;
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { boatSchema } from '../../../src/domain/boat';
+import { signMediaRemovalContract, signMediaUploadContract } from '../../../src/domain/media';
+import { createCallable } from '../shared/createCallable';
+import { parseDocument } from '../shared/records';
+import type { MediaBucket } from './MediaBucket';
+import { removeUnusedPhotos } from './removeUnusedPhotos';
+import { signMediaRemoval, signMediaUpload } from './signMediaRequests';
 
-export function createMediaFunctions(adapters: MediaAdapters) {
-  void adapters;
-  return {};
+export interface MediaAdapters {
+  mediaBucket: MediaBucket;
+  /** Bound to each function that signs a request. `getBaseUrl` needs none. */
+  mediaSecrets: GlobalOptions['secrets'];
+}
+
+export function createMediaFunctions({ mediaBucket, mediaSecrets: secrets }: MediaAdapters) {
+  return {
+    signMediaUpload: createCallable(
+      signMediaUploadContract,
+      (caller, upload) => signMediaUpload(mediaBucket, caller, upload),
+      { secrets },
+    ),
+    signMediaRemoval: createCallable(
+      signMediaRemovalContract,
+      (caller, { url }) => signMediaRemoval(mediaBucket, caller, url),
+      { secrets },
+    ),
+    removeUnusedPhotos: onDocumentWritten(
+      { document: 'boats/{boatId}', retry: true, secrets },
+      async ({ data }) => {
+        const before = parseDocument(boatSchema, data?.before);
+        const after = parseDocument(boatSchema, data?.after);
+        if (before) await removeUnusedPhotos(mediaBucket, before, after);
+      },
+    ),
+  };
 }

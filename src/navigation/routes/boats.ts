@@ -1,1 +1,8 @@
-export type BoatsRoutes = { BoatDetail: { boatId: string }; BoatEditor: { boatId?: string } };
+export type BoatsRoutes = {
+  BoatDetail: { boatId: string };
+  BoatEditor: { boatId?: string };
+  BoatPhotos: { boatId: string };
+  BoatBuyers: { boatId: string };
+  BoatInterestedContacts: { boatId: string };
+  BoatDeals: { boatId: string };
+};

@@ -1,0 +1,11 @@
+/** Caches one result for each object. A cached record keeps its identity until it changes. */
+export function memoizeByIdentity<Key extends object, Value>(
+  calculateValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const valuesByKey = new WeakMap<Key, Value>();
+  return key => {
+    const value = valuesByKey.get(key) ?? calculateValue(key);
+    valuesByKey.set(key, value);
+    return value;
+  };
+}

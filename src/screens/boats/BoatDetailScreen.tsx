@@ -1,0 +1,134 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoatDetailLayout } from '../../components/boats/BoatDetailLayout';
+import { BOAT_STATUS_STYLES, BoatStatusBadge } from '../../components/boats/BoatStatusBadge';
+import { SyncBadge } from '../../components/sync/SyncBadge';
+import { ActionSheet, Button, Touchable } from '../../components/ui';
+import { useToast } from '../../context/FeedbackContext';
+import { useSession } from '../../context/SessionContext';
+import { boatStatusSchema, canDeleteBoat, getBoatTitle } from '../../domain/boat';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { copyBoat, deleteBoat, updateBoat } from '../../services/boats';
+import { BoatOverview } from './BoatOverview';
+import { createBoatScreen } from './createBoatScreen';
+import { EncyclopaediaSheet } from './EncyclopaediaSheet';
+import { AddPhotosButton } from './photos/AddPhotosButton';
+
+export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const user = useCurrentUser();
+  const showToast = useToast();
+  const confirmDeletion = useDeleteConfirmation();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'status' | 'encyclopaedia' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const boatId = boat.id;
+
+  async function copyAndOpen() {
+    const copyId = await copyBoat(session, boat);
+    navigation.dispatch(StackActions.push('BoatDetail', { boatId: copyId }));
+    showToast(t('boats.copied'));
+  }
+
+  async function deleteAndClose() {
+    if (!(await confirmDeletion(getBoatTitle(boat), t('boats.deleteMessage')))) return;
+    await deleteBoat(session, boat);
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <BoatDetailLayout
+        boat={boat}
+        headerActions={[
+          {
+            icon: 'pencil',
+            label: t('common.edit'),
+            onPress: () => navigation.navigate('BoatEditor', { boatId }),
+          },
+          {
+            icon: 'ellipsis-horizontal',
+            label: t('common.moreActions'),
+            onPress: () => setOpenSheet('menu'),
+          },
+        ]}
+        emptyGalleryAction={<AddPhotosButton boatId={boatId} />}
+        badges={
+          <>
+            <SyncBadge collection="boats" id={boatId} />
+            <Touchable
+              label={`${t('boats.field.status')}, ${t(`boats.status.${boat.status}`)}`}
+              hitSlop={10}
+              onPress={() => setOpenSheet('status')}
+            >
+              <BoatStatusBadge status={boat.status} />
+            </Touchable>
+          </>
+        }
+        footerAction={
+          <Button
+            icon="add"
+            label={t('deals.newDeal')}
+            onPress={() => navigation.navigate('CardEditor', { boatId })}
+          />
+        }
+      >
+        <BoatOverview boat={boat} />
+      </BoatDetailLayout>
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={getBoatTitle(boat)}
+        onClose={closeSheet}
+        actions={[
+          {
+            icon: 'pricetag-outline',
+            title: t('boats.changeStatus'),
+            subtitle: t(`boats.status.${boat.status}`),
+            onPress: () => setOpenSheet('status'),
+          },
+          {
+            icon: 'book-outline',
+            title: t('boats.fillFromEncyclopaedia'),
+            subtitle: t('boats.fillHint'),
+            onPress: () => setOpenSheet('encyclopaedia'),
+          },
+          {
+            icon: 'copy-outline',
+            title: t('boats.copyBoat'),
+            subtitle: t('boats.copyHint'),
+            onPress: copyAndOpen,
+          },
+          canDeleteBoat(user, boat) && {
+            icon: 'trash-outline',
+            title: t('boats.deleteBoat'),
+            isDestructive: true,
+            onPress: deleteAndClose,
+          },
+        ]}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'status'}
+        title={t('boats.changeStatus')}
+        onClose={closeSheet}
+        actions={boatStatusSchema.options.map(status => ({
+          ...BOAT_STATUS_STYLES[status],
+          title: t(`boats.status.${status}`),
+          subtitle: t(`boats.statusEffect.${status}`),
+          isSelected: status === boat.status,
+          onPress: () => updateBoat(session, boat, { status }),
+        }))}
+      />
+      {openSheet === 'encyclopaedia' && (
+        <EncyclopaediaSheet
+          boatId={boatId}
+          currentSpecs={boat}
+          onFill={changes => updateBoat(session, boat, changes)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DealRow } from '../../components/deals/DealRow';
+import { IconAvatar, ListRow, RowGroup, Section } from '../../components/ui';
+import { MAX_PHOTO_COUNT, type Boat } from '../../domain/boat';
+import { useBoatPhotos } from '../../hooks/useBoatPhotos';
+import { joinDetails } from '../../i18n/joinDetails';
+import { RelatedContactRow } from './RelatedContactRow';
+import { useBoatRelations } from './useBoatRelations';
+
+const PREVIEW_ROW_COUNT = 3;
+
+function PhotosRow({ boat }: { boat: Boat }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const photos = useBoatPhotos(boat);
+  const uploadCount = photos.filter(photo => photo.upload).length;
+  return (
+    <ListRow
+      title={t('boats.field.photos')}
+      subtitle={joinDetails(
+        t('boats.photoUsage', { number: photos.length, limit: MAX_PHOTO_COUNT }),
+        uploadCount > 0 && t('boats.notUploadedCount', { count: uploadCount }),
+      )}
+      leading={<IconAvatar icon="images-outline" tone={uploadCount > 0 ? 'warning' : 'primary'} />}
+      hasChevron
+      onPress={() => navigation.navigate('BoatPhotos', { boatId: boat.id })}
+    />
+  );
+}
+
+/** The rows of the boat screen that lead elsewhere: buyers, photos, owners, interest and deals. */
+export function BoatOverview({ boat }: { boat: Boat }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { buyers, owners, interestedContacts, cards } = useBoatRelations(boat);
+  const buyerNames = buyers
+    .slice(0, 2)
+    .map(buyer => buyer.name)
+    .join(', ');
+  const buyerSummary = buyers.length > 2 ? `${buyerNames}…` : buyerNames;
+
+  function createListLink(routeName: 'BoatInterestedContacts' | 'BoatDeals', rowCount: number) {
+    if (rowCount <= PREVIEW_ROW_COUNT) return undefined;
+    return {
+      label: `${t('common.all')} ${rowCount}`,
+      onPress: () => navigation.navigate(routeName, { boatId: boat.id }),
+    };
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={
+            buyers.length > 0
+              ? t('boats.buyerCount', { count: buyers.length })
+              : t('boats.noBuyers')
+          }
+          subtitle={boat.status === 'available' ? buyerSummary : t('boats.onlyAvailableMatch')}
+          leading={
+            <IconAvatar icon="people-outline" tone={buyers.length > 0 ? 'success' : 'neutral'} />
+          }
+          hasChevron
+          onPress={() => navigation.navigate('BoatBuyers', { boatId: boat.id })}
+        />
+        <PhotosRow boat={boat} />
+        {owners.map(owner => (
+          <RelatedContactRow
+            key={owner.id}
+            contact={owner}
+            subtitle={t('boats.field.ownerContactId')}
+          />
+        ))}
+      </RowGroup>
+      {cards.length > 0 && (
+        <Section title={t('boats.openDeals')} link={createListLink('BoatDeals', cards.length)}>
+          <RowGroup>
+            {cards.slice(0, PREVIEW_ROW_COUNT).map(card => (
+              <DealRow key={card.id} card={card} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {interestedContacts.length > 0 && (
+        <Section
+          title={t('boats.interestedContacts')}
+          link={createListLink('BoatInterestedContacts', interestedContacts.length)}
+        >
+          <RowGroup>
+            {interestedContacts.slice(0, PREVIEW_ROW_COUNT).map(contact => (
+              <RelatedContactRow key={contact.id} contact={contact} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
