@@ -1,6 +1,50 @@
-export type ChatAdapters = Record<never, never>;
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  createGroupContract,
+  findUserByEmailContract,
+  openDirectConversationContract,
+  searchMessagesContract,
+  updateGroupContract,
+} from '../../../src/domain/chatContracts';
+import { registerPushTokenContract, unregisterPushTokenContract } from '../../../src/domain/push';
+import type { PushSender } from '../push/PushSender';
+import { assignPushToken, removePushTokens } from '../push/pushTokens';
+import { createCallable } from '../shared/createCallable';
+import { createGroup, openDirectConversation } from './createConversation';
+import { handleMessageWrite } from './handleMessageWrite';
+import { findUserByEmail, refreshProfileName } from './memberProfiles';
+import { searchMessages } from './searchMessages';
+import { updateGroup } from './updateGroup';
 
-export function createChatFunctions(adapters: ChatAdapters) {
-  void adapters;
-  return {};
+export interface ChatAdapters {
+  pushSender: PushSender;
+}
+
+export function createChatFunctions({ pushSender }: ChatAdapters) {
+  return {
+    findUserByEmail: createCallable(findUserByEmailContract, findUserByEmail),
+    openDirectConversation: createCallable(openDirectConversationContract, openDirectConversation),
+    createGroup: createCallable(createGroupContract, createGroup),
+    updateGroup: createCallable(updateGroupContract, updateGroup),
+    searchMessages: createCallable(searchMessagesContract, searchMessages),
+    registerPushToken: createCallable(registerPushTokenContract, async (caller, { token }) => {
+      await assignPushToken(caller, token);
+      return null;
+    }),
+    unregisterPushToken: createCallable(unregisterPushTokenContract, async (caller, { token }) => {
+      await removePushTokens(caller.id, [token]);
+      return null;
+    }),
+    onMessageWritten: onDocumentWritten(
+      { document: 'conversations/{conversationId}/messages/{messageId}', retry: true },
+      ({ params }) => handleMessageWrite(pushSender, params.conversationId, params.messageId),
+    ),
+    onUserRenamed: onDocumentUpdated(
+      { document: 'users/{userId}', retry: true },
+      async ({ data, params }) => {
+        if (data?.before.get('name') !== data?.after.get('name'))
+          await refreshProfileName(params.userId);
+      },
+    ),
+  };
 }

@@ -1,3 +1,7 @@
 import type { ChatAdapters } from './createChatFunctions';
 
-export const chatAdapters: ChatAdapters = {};
+export const chatAdapters: ChatAdapters = {
+  pushSender: {
+    send: () => Promise.reject(new Error('No PushSender is configured; see docs/chat.md')),
+  },
+};

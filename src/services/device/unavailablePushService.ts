@@ -1,6 +1,7 @@
 import type { PushService } from './PushService';
 
 export const unavailablePushService: PushService = {
-  register: () => Promise.reject(new Error('No PushService is configured')),
+  register: () => Promise.reject(new Error('No PushService is configured; see docs/chat.md')),
   onMessage: () => () => undefined,
+  unregister: () => Promise.resolve(),
 };
