@@ -1,4 +1,4 @@
-import pdfmake from 'pdfmake';
+import { readFile } from 'node:fs/promises';
 import {
   createConversation,
   openDirectConversation,
@@ -88,21 +88,6 @@ const CONVERSATIONS: SeedConversation[] = [
   },
 ];
 
-function renderSchedulePdf(): Promise<Buffer> {
-  pdfmake.addFonts({ Helvetica: { normal: 'Helvetica', bold: 'Helvetica-Bold' } });
-  pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(path => path.startsWith('Helvetica'));
-  return pdfmake
-    .createPdf({
-      defaultStyle: { font: 'Helvetica', fontSize: 16, lineHeight: 1.5 },
-      content: [
-        { text: 'Azimut 50 Fly: Friday', fontSize: 28, bold: true },
-        { ul: ['10:00 Lift and hull inspection', '12:00 Engines and systems', '14:30 Sea trial'] },
-      ],
-    })
-    .getBuffer();
-}
-
 async function uploadAttachment(
   type: Attachment['type'],
   name: string,
@@ -117,7 +102,11 @@ async function uploadAttachment(
 export async function seedChat(): Promise<void> {
   const attachments = {
     image: await uploadAttachment('image', 'launch.jpg', await renderBoatIllustration('motor', 0)),
-    pdf: await uploadAttachment('pdf', 'Friday schedule.pdf', await renderSchedulePdf()),
+    pdf: await uploadAttachment(
+      'pdf',
+      'Friday schedule.pdf',
+      await readFile('dev/seed/friday-schedule.pdf'),
+    ),
   };
   for (const { group, memberIds, unreadCount, rows } of CONVERSATIONS) {
     const { conversationId } = group
