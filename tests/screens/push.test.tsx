@@ -8,7 +8,7 @@ import { unavailablePushService } from '../../src/services/device/unavailablePus
 import { requestPushRegistration } from '../../src/services/pushTokens';
 import { createChat, fetchPushTokens, sendAs } from '../support/chat';
 import { createDevice } from '../support/devices';
-import { createAdmin, type TestUser } from '../support/factories';
+import { createAdmin, createContact, type TestUser } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
@@ -53,6 +53,17 @@ it('pushes a group message to a phone in the background, and opens the thread fr
   pushService.emitMessage({ ...expectedPush, isOpened: true });
 
   expect(await screen.findByText('test')).toBeOnTheScreen();
+});
+
+it('opens the contact that a push names', async () => {
+  const user = await createAdmin();
+  const contact = await createContact(user);
+  const { pushService } = await renderApp(user, 'Chats');
+  await waitForPushToken(user);
+
+  pushService.emitMessage({ ...PUSH, data: { contactId: contact.id }, isOpened: true });
+
+  expect(await screen.findByText('Marco Rossi')).toBeOnTheScreen();
 });
 
 it('announces a push that arrives while the app is open', async () => {

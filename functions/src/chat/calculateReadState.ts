@@ -6,7 +6,7 @@ import { countEntriesAfter } from './messageIndex';
 
 // Cursors stay Timestamps here, because milliseconds would lose the order of close messages.
 const readStateSchema = conversationSchema
-  .pick({ memberIds: true, unreadCountsByUserId: true })
+  .pick({ memberIds: true, lastMessageAt: true, unreadCountsByUserId: true })
   .extend({
     readCursorsByUserId: z
       .record(
@@ -30,6 +30,7 @@ export async function calculateReadState(
   const state = readStateSchema.parse(conversation.data());
   const unreadCountsByUserId = { ...state.unreadCountsByUserId };
   const readCursorsByUserId = { ...state.readCursorsByUserId };
+  const isNewest = message.sentAt > state.lastMessageAt;
   let hasChanged = false;
 
   for (const userId of state.memberIds) {
@@ -37,7 +38,9 @@ export async function calculateReadState(
     if (cursor && cursor >= sentAt) continue;
     if (userId === message.senderId || message.readBy.includes(userId)) {
       readCursorsByUserId[userId] = sentAt;
-      unreadCountsByUserId[userId] = await countEntriesAfter(conversation.id, sentAt);
+      unreadCountsByUserId[userId] = isNewest
+        ? 0
+        : await countEntriesAfter(conversation.id, sentAt);
       hasChanged = true;
     } else if (isNew) {
       unreadCountsByUserId[userId] = (unreadCountsByUserId[userId] ?? 0) + 1;

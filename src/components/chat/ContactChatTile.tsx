@@ -4,27 +4,23 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import type { Contact } from '../../domain/contact';
+import { createPhoneUrl } from '../../domain/phoneNumbers';
 import { useOpenDirectConversation } from '../../hooks/useOpenDirectConversation';
+import { useOutreach } from '../../hooks/useOutreach';
+import { useWorkgroupCountry } from '../../hooks/useWorkgroupCountry';
 import { findUserByEmails } from '../../services/chat/conversations';
 import { logError } from '../../services/errors';
 import { ActionSheet, ActionTile } from '../ui';
 
-/** `+44 (0)20 …` is dialled without its bracketed trunk prefix. */
-function createSmsUrl(phone: string): string {
-  return `sms:${phone.replace(/(\d\s*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
-}
-
-function createEmailUrl(email: string): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
-}
-
 /** Opens the chat with a contact who has an account, and otherwise offers SMS or email. */
-export function ContactChatTile({ contact }: { contact: Pick<Contact, 'phones' | 'emails'> }) {
+export function ContactChatTile({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const session = useSession();
   const { systemLinks, isOnline } = useAdapters();
   const showToast = useToast();
   const openConversation = useOpenDirectConversation();
+  const startOutreach = useOutreach();
+  const country = useWorkgroupCountry();
   const [sheetTitle, setSheetTitle] = useState<string | null>(null);
   const { phones, emails } = contact;
 
@@ -53,13 +49,14 @@ export function ContactChatTile({ contact }: { contact: Pick<Contact, 'phones' |
             icon: 'chatbox-outline' as const,
             title: t('chat.sendSms'),
             subtitle: phone,
-            onPress: () => systemLinks.openUrl(createSmsUrl(phone)),
+            onPress: () =>
+              systemLinks.openUrl(createPhoneUrl(phone, country).replace('tel:', 'sms:')),
           })),
           ...emails.map(email => ({
             icon: 'mail-outline' as const,
             title: t('chat.sendEmail'),
             subtitle: email,
-            onPress: () => systemLinks.openUrl(createEmailUrl(email)),
+            onPress: () => startOutreach(contact, 'email', email),
           })),
         ]}
       />

@@ -44,13 +44,14 @@ export function MessageBubble({ message, senderName, status, onOpenPhoto }: Mess
       );
     }
     const fileName = name || t('chat.attachment.pdf');
+    const summary = <FileSummary name={fileName} sizeBytes={sizeBytes} isOnFill={isOwn} />;
+    if (status === 'sending' || status === 'failed') return summary;
     return (
       <Touchable
         label={fileName}
-        disabled={status === 'sending' || status === 'failed'}
         onPress={() => navigation.navigate('PdfAttachment', { url, name: fileName })}
       >
-        <FileSummary name={fileName} sizeBytes={sizeBytes} isOnFill={isOwn} />
+        {summary}
       </Touchable>
     );
   }

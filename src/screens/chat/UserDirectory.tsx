@@ -10,6 +10,7 @@ import {
   ScreenList,
   ScreenToolbar,
   SearchField,
+  Skeleton,
   Text,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -17,7 +18,7 @@ import type { ChatUser } from '../../domain/chatContracts';
 import { filterByQuery } from '../../domain/searchText';
 import type { User } from '../../domain/user';
 import { useActiveMembers } from '../../hooks/useActiveMembers';
-import { useRecord } from '../../hooks/useRecords';
+import { useIsLoaded, useRecord } from '../../hooks/useRecords';
 import { spacing } from '../../theme/tokens';
 import { EmailLookup } from './EmailLookup';
 
@@ -41,6 +42,7 @@ export function UserDirectory({ selectedUserIds, header, onSelect }: UserDirecto
   const { userId, workgroupId } = useSession();
   const company = useRecord('workgroups', workgroupId)?.name ?? '';
   const colleagues = useActiveMembers().filter(({ id }) => id !== userId);
+  const isLoaded = useIsLoaded('users');
   const [query, setQuery] = useState('');
   const matches = filterColleagues(colleagues, query);
 
@@ -76,6 +78,7 @@ export function UserDirectory({ selectedUserIds, header, onSelect }: UserDirecto
           keyExtractor={({ id }) => id}
           ListHeaderComponent={query === '' ? header : null}
           ListHeaderComponentStyle={styles.header}
+          ListEmptyComponent={isLoaded ? null : <Skeleton rowCount={3} />}
           ListFooterComponent={
             <Text variant="small" color="textSecondary" style={styles.hint}>
               {t('chat.externalHint')}
