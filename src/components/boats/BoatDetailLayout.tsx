@@ -85,7 +85,7 @@ export function BoatDetailLayout({
           <IconButton key={action.icon} variant={buttonVariant} {...action} />
         ))}
       </Inline>
-      <ScrollView>
+      <ScrollView scrollEventThrottle={32} onScroll={event => trackGallery(event.nativeEvent)}>
         <BoatGallery boat={boat} emptyAction={emptyGalleryAction} />
         <Stack style={styles.heading}>
           <Inline wrap style={styles.titleRow}>
