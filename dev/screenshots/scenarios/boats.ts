@@ -81,8 +81,6 @@ export const scenarios: Scenario[] = [
   },
   { name: 'boat-buyers', route: { name: 'BoatBuyers', params } },
   { name: 'boat-buyers-none', route: { name: 'BoatBuyers', params: draftParams } },
-  { name: 'boat-interested', route: { name: 'BoatInterestedContacts', params } },
-  { name: 'boat-deals', route: { name: 'BoatDeals', params } },
   { name: 'boat-editor', route: newEditor },
   { name: 'boat-editor-invalid', route: newEditor, prepare: pressControl('common.continue') },
   { name: 'boat-editor-specs', route: editor, prepare: pressControl('boats.step.specs', 'tab') },

@@ -3,6 +3,4 @@ export type BoatsRoutes = {
   BoatEditor: { boatId?: string };
   BoatPhotos: { boatId: string };
   BoatBuyers: { boatId: string };
-  BoatInterestedContacts: { boatId: string };
-  BoatDeals: { boatId: string };
 };

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { PreviewSection } from '../../components/contacts/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
-import { IconAvatar, ListRow, RowGroup, Section } from '../../components/ui';
+import { IconAvatar, ListRow, RowGroup } from '../../components/ui';
 import { MAX_PHOTO_COUNT, type Boat } from '../../domain/boat';
 import { useBoatPhotos } from '../../hooks/useBoatPhotos';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -40,14 +41,6 @@ export function BoatOverview({ boat }: { boat: Boat }) {
     .join(', ');
   const buyerSummary = buyers.length > 2 ? `${buyerNames}…` : buyerNames;
 
-  function createListLink(routeName: 'BoatInterestedContacts' | 'BoatDeals', rowCount: number) {
-    if (rowCount <= PREVIEW_ROW_COUNT) return undefined;
-    return {
-      label: `${t('common.all')} ${rowCount}`,
-      onPress: () => navigation.navigate(routeName, { boatId: boat.id }),
-    };
-  }
-
   return (
     <>
       <RowGroup>
@@ -74,25 +67,22 @@ export function BoatOverview({ boat }: { boat: Boat }) {
         ))}
       </RowGroup>
       {cards.length > 0 && (
-        <Section title={t('boats.openDeals')} link={createListLink('BoatDeals', cards.length)}>
-          <RowGroup>
-            {cards.slice(0, PREVIEW_ROW_COUNT).map(card => (
-              <DealRow key={card.id} card={card} />
-            ))}
-          </RowGroup>
-        </Section>
+        <PreviewSection
+          title={t('boats.openDeals')}
+          items={cards}
+          previewCount={PREVIEW_ROW_COUNT}
+          getKey={card => card.id}
+          renderRow={card => <DealRow card={card} />}
+        />
       )}
       {interestedContacts.length > 0 && (
-        <Section
+        <PreviewSection
           title={t('boats.interestedContacts')}
-          link={createListLink('BoatInterestedContacts', interestedContacts.length)}
-        >
-          <RowGroup>
-            {interestedContacts.slice(0, PREVIEW_ROW_COUNT).map(contact => (
-              <RelatedContactRow key={contact.id} contact={contact} />
-            ))}
-          </RowGroup>
-        </Section>
+          items={interestedContacts}
+          previewCount={PREVIEW_ROW_COUNT}
+          getKey={contact => contact.id}
+          renderRow={contact => <RelatedContactRow contact={contact} />}
+        />
       )}
     </>
   );
