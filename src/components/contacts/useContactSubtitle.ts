@@ -8,8 +8,10 @@ export function useContactSubtitle(): (contact: Contact, excerpts: string[]) => 
   return (contact, excerpts) => {
     if (excerpts.length > 0) return joinDetails(...excerpts);
     const { boatTypes, length, budget, homePort } = formatHabits(contact.habits);
+    // U+2060 prevents a line break after the dash of a range.
+    const unbrokenLength = length.replace('–', '–\u2060');
     return (
-      joinDetails(contact.company, boatTypes, length, budget) ||
+      joinDetails(contact.company, boatTypes, unbrokenLength, budget) ||
       joinDetails(homePort, contact.phones[0] ?? contact.emails[0])
     );
   };
