@@ -13,6 +13,7 @@ import { createCallable } from '../shared/createCallable';
 import { createGroup, openDirectConversation } from './createConversation';
 import { handleMessageWrite } from './handleMessageWrite';
 import { findUserByEmail, refreshProfileName } from './memberProfiles';
+import { hasIndexEntry } from './messageIndex';
 import { searchMessages } from './searchMessages';
 import { updateGroup } from './updateGroup';
 
@@ -37,7 +38,12 @@ export function createChatFunctions({ pushSender }: ChatAdapters) {
     }),
     onMessageWritten: onDocumentWritten(
       { document: 'conversations/{conversationId}/messages/{messageId}', retry: true },
-      ({ params }) => handleMessageWrite(pushSender, params.conversationId, params.messageId),
+      async ({ data, params: { conversationId, messageId } }) => {
+        // A repeated create event returns before the transaction locks the conversation.
+        if (data && !data.before.exists && (await hasIndexEntry(conversationId, data.after)))
+          return;
+        await handleMessageWrite(pushSender, conversationId, messageId);
+      },
     ),
     onUserRenamed: onDocumentUpdated(
       { document: 'users/{userId}', retry: true },

@@ -1,4 +1,10 @@
-import { FieldPath, getFirestore, type Query, type Timestamp } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  getFirestore,
+  Timestamp,
+  type DocumentSnapshot,
+  type Query,
+} from 'firebase-admin/firestore';
 import type { Message } from '../../../src/domain/message';
 import { splitSearchWords } from '../../../src/domain/searchText';
 
@@ -25,14 +31,25 @@ function createSortKey({ seconds, nanoseconds }: Timestamp): string {
   return String(Number.MAX_SAFE_INTEGER - microseconds);
 }
 
+function getEntryReference(conversationId: string, messageId: string, sentAt: Timestamp) {
+  return getFirestore().doc(`messageIndex/${createSortKey(sentAt)}_${conversationId}_${messageId}`);
+}
+
+export async function hasIndexEntry(
+  conversationId: string,
+  message: DocumentSnapshot,
+): Promise<boolean> {
+  const sentAt: unknown = message.get('sentAt');
+  if (!(sentAt instanceof Timestamp)) return false;
+  return (await getEntryReference(conversationId, message.id, sentAt).get()).exists;
+}
+
 export function createIndexEntry(conversationId: string, message: Message, sentAt: Timestamp) {
   const { id: messageId, senderId, attachment } = message;
   const text = `${message.text} ${attachment?.type === 'pdf' ? attachment.name : ''}`.trim();
   const prefixes = Object.fromEntries(listPrefixes(text).map(prefix => [prefix, true]));
   return {
-    reference: getFirestore().doc(
-      `messageIndex/${createSortKey(sentAt)}_${conversationId}_${messageId}`,
-    ),
+    reference: getEntryReference(conversationId, messageId, sentAt),
     fields: { conversationId, messageId, senderId, sentAt, text, prefixes },
   };
 }

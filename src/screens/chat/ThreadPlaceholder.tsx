@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Stack } from '../../components/ui';
+import { EmptyState, LoadState, Stack } from '../../components/ui';
 import { useIsOnline } from '../../context/AdaptersContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -27,16 +27,8 @@ export function ThreadPlaceholder({ isLoaded }: { isLoaded: boolean }) {
       />
     );
   }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        message={t('common.needsConnection')}
-      />
-    );
-  }
+  // The thread loads by itself on reconnect, so there is nothing to retry.
+  if (!isOnline) return <LoadState status="offline" onRetry={() => undefined} />;
   return (
     <Stack
       fill
