@@ -2,6 +2,7 @@ import '../emulatorEnvironment';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { runMain } from '../../scripts/runMain';
+import { findMissingIndexes } from './findMissingIndexes';
 import { findChromium } from './prerequisites';
 import { runWithProductionPreview } from './previewServers';
 
@@ -14,6 +15,8 @@ runMain(async () => {
       { stdio: 'inherit', env: { ...process.env, NODE_ENV: 'test' } },
     );
     await once(jest, 'exit');
-    process.exitCode = jest.exitCode ?? 1;
+    const missingIndexes = await findMissingIndexes();
+    missingIndexes.forEach(index => console.error(`firestore.indexes.json lacks ${index}`));
+    process.exitCode = jest.exitCode === 0 && missingIndexes.length === 0 ? 0 : 1;
   });
 });

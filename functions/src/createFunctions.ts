@@ -23,6 +23,6 @@ export function createFunctions(adapters: FunctionAdapters) {
     ...createEncyclopaediaFunctions(),
     ...createMatchesFunctions(),
     ...createMediaFunctions(adapters),
-    ...createMembersFunctions(),
+    ...createMembersFunctions(adapters),
   };
 }

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { nullableText, storedText, storedTextList, workgroupRecordSchema } from './fields';
+import type { CallableContract } from './callable';
+import {
+  emailInput,
+  requiredTextInput,
+  shortTextInput,
+  nullableText,
+  storedText,
+  storedTextList,
+  workgroupRecordSchema,
+} from './fields';
 
 /** `workgroupId` equals `id`, so the document syncs like every other workgroup record. */
 export const workgroupSchema = workgroupRecordSchema.extend({
@@ -16,3 +25,25 @@ export const workgroupSchema = workgroupRecordSchema.extend({
   active: z.boolean().catch(true),
 });
 export type Workgroup = z.infer<typeof workgroupSchema>;
+
+export const workgroupInputSchema = z.object({
+  name: requiredTextInput,
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/),
+  address: shortTextInput,
+  postcode: shortTextInput,
+  town: shortTextInput,
+  phone: shortTextInput,
+  email: z.union([shortTextInput.length(0), emailInput], 'validation.email'),
+});
+export type WorkgroupInput = z.infer<typeof workgroupInputSchema>;
+
+export const updateWorkgroupContract = {
+  name: 'updateWorkgroup',
+  requiredRole: 'admin',
+  request: workgroupInputSchema.extend({ logoUrl: z.url().nullable() }).partial(),
+  response: z.null(),
+} satisfies CallableContract;

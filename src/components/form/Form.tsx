@@ -1,3 +1,4 @@
+import { setIn } from 'final-form';
 import { createContext, useState, type ReactNode, type RefObject } from 'react';
 import { Form as FinalForm, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,16 @@ import { validateForm } from './validateForm';
 type InputRegistry = Map<string, RefObject<TextInput | null>>;
 
 export const InputRegistryContext = createContext<InputRegistry | null>(null);
+
+/** Thrown by `onSubmit` to show `message`, in the user's language, beside a field. */
+export class FieldError extends Error {
+  constructor(
+    readonly fieldName: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
 
 export interface FormProps<Input extends object, Output> {
   schema: z.ZodType<Output>;
@@ -30,15 +41,23 @@ export function Form<Input extends object, Output>({
   const { i18n } = useTranslation();
   const [valuesAtMount] = useState(initialValues);
   const [inputRegistry] = useState<InputRegistry>(() => new Map());
+
+  async function submitValues(values: Input) {
+    try {
+      await onSubmit(schema.parse(values));
+    } catch (error) {
+      if (error instanceof FieldError) return setIn({}, error.fieldName, error.message);
+      throw error;
+    }
+  }
+
   return (
     <InputRegistryContext value={inputRegistry}>
       <FinalForm<Input>
         initialValues={valuesAtMount}
         subscription={{}}
         validate={values => validateForm(schema, values, i18n)}
-        onSubmit={async values => {
-          await onSubmit(schema.parse(values));
-        }}
+        onSubmit={submitValues}
         render={() => children}
       />
     </InputRegistryContext>

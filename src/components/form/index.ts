@@ -2,7 +2,7 @@ export { ChoiceField, MultiChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
 export { DiscardGuard, useDiscardConfirmation } from './DiscardGuard';
 export { FieldFrame, FieldRow } from './FieldFrame';
-export { Form, useSubmit } from './Form';
+export { FieldError, Form, useSubmit } from './Form';
 export { FormScreen } from './FormScreen';
 export { LocaleField, LocalePickerSheet } from './LocalePicker';
 export { LengthField, NumberField, PriceField } from './NumberField';

@@ -10,9 +10,15 @@ export function useFormField<Value>(name: string) {
     format: preserveValue,
     allowNull: true,
     isEqual,
-    subscription: { value: true, error: true, touched: true },
+    subscription: {
+      value: true,
+      error: true,
+      touched: true,
+      submitError: true,
+      dirtySinceLastSubmit: true,
+    },
   });
-  const error: unknown = meta.error;
+  const error: unknown = meta.error ?? (meta.dirtySinceLastSubmit ? undefined : meta.submitError);
   return {
     value: input.value,
     setValue: (value: Value) => input.onChange(value),

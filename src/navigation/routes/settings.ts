@@ -1,1 +1,9 @@
-export type SettingsRoutes = { Settings: undefined };
+export type SettingsRoutes = {
+  Settings: undefined;
+  Profile: undefined;
+  PasswordEditor: undefined;
+  PendingEdits: undefined;
+  CompanyEditor: undefined;
+  MemberList: undefined;
+  MemberDetail: { userId: string };
+};

@@ -6,7 +6,7 @@ import { Banner, Panel, Screen, ScreenContent, Stack, Text } from '../../compone
 import { useSessionManager } from '../../context/SessionContext';
 import { emailInput } from '../../domain/fields';
 import { useAction } from '../../hooks/useAction';
-import type { SignInError } from '../../services/session/SessionManager';
+import type { SignInError } from '../../services/session/signInError';
 import { radius, spacing } from '../../theme/tokens';
 import { Logo } from './Logo';
 

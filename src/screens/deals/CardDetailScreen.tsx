@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BoatThumbnail } from '../../components/boats/BoatImage';
+import { ReassignSheet } from '../../components/members/ReassignSheet';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncBadge } from '../../components/sync/SyncBadge';
@@ -26,6 +27,7 @@ import { useSession } from '../../context/SessionContext';
 import { resolveColumn } from '../../domain/board';
 import { getBoatTitle, getCoverUrl } from '../../domain/boat';
 import { useBoat } from '../../hooks/useBoats';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
@@ -47,6 +49,8 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const owner = useRecord('users', card?.ownerUserId);
   const boat = useBoat(card?.boatId);
   const [isMoveMenuOpen, setIsMoveMenuOpen] = useState(false);
+  const [isReassignOpen, setIsReassignOpen] = useState(false);
+  const isAdmin = useCurrentUser().role === 'admin';
   if (!card || !board) return <MissingRecordScreen collection="cards" />;
 
   const column = resolveColumn(board, card.columnId);
@@ -70,6 +74,13 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
         )}
         {isOwner && (
           <IconButton icon="trash-outline" label={t('deals.deleteDeal')} onPress={deleteAndClose} />
+        )}
+        {isAdmin && !isOwner && (
+          <Button
+            variant="link"
+            label={t('settings.reassign')}
+            onPress={() => setIsReassignOpen(true)}
+          />
         )}
       </StackHeader>
       <OfflineBanner />
@@ -137,6 +148,12 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
       {isMoveMenuOpen && (
         <MoveCardSheet board={board} card={card} onClose={() => setIsMoveMenuOpen(false)} />
       )}
+      <ReassignSheet
+        record={{ collection: 'cards', id: card.id, boardId: board.id }}
+        ownerUserId={card.ownerUserId}
+        isOpen={isReassignOpen}
+        onClose={() => setIsReassignOpen(false)}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { User } from '../../domain/user';
@@ -10,6 +11,7 @@ export interface Session {
   workgroupId: string;
   /** The profile at sign-in; the `users` collection holds the current one once it has loaded. */
   initialUser: User;
+  auth: Auth;
   firestore: Firestore;
   functions: Functions;
   sync: SyncEngine;

@@ -3,34 +3,21 @@ import { doc, getDocFromServer, onSnapshot, terminate, type Firestore } from 'fi
 import { userSchema, type User } from '../../domain/user';
 import type { Backend } from '../backend';
 import type { Adapters } from '../device/Adapters';
-import { getErrorCode, logError } from '../errors';
+import { logError } from '../errors';
 import { ObservableValue } from '../ObservableValue';
 import { parseDocuments } from '../parseDocuments';
 import { JsonStorage } from '../storage/JsonStorage';
 import { SyncEngine } from '../sync/SyncEngine';
 import type { Session } from './Session';
+import { classifySignInError, type SignInError } from './signInError';
 
 const SIGN_OUT_TASK_TIMEOUT_MS = 5_000;
 const SIGNED_IN_USER_KEY = 'signedInUser';
-
-export type SignInError =
-  'invalidCredentials' | 'offline' | 'inactive' | 'rateLimited' | 'expired' | 'unknown';
 
 export type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; error: SignInError | null }
   | { status: 'signedIn'; session: Session };
-
-const SIGN_IN_ERRORS_BY_CODE: Record<string, SignInError> = {
-  'invalid-credential': 'invalidCredentials',
-  'invalid-email': 'invalidCredentials',
-  'user-not-found': 'invalidCredentials',
-  'wrong-password': 'invalidCredentials',
-  'user-disabled': 'inactive',
-  'too-many-requests': 'rateLimited',
-  'network-request-failed': 'offline',
-  unavailable: 'offline',
-};
 
 function runSignOutTasks(session: Session): Promise<void> {
   return new Promise(resolve => {
@@ -82,7 +69,7 @@ export class SessionManager {
         return await this.openSession(user, firestore);
       }
     } catch (error) {
-      signInError = SIGN_IN_ERRORS_BY_CODE[getErrorCode(error)] ?? 'unknown';
+      signInError = classifySignInError(error);
     }
     await terminate(firestore);
     await signOut(this.backend.auth);
@@ -128,6 +115,7 @@ export class SessionManager {
     const session: Session = {
       ...context,
       initialUser: user,
+      auth: this.backend.auth,
       functions: this.backend.functions,
       sync,
       storage,

@@ -27,7 +27,7 @@ export class SyncEngine {
 
   private readonly cacheStorage: JsonStorage;
   private isRunning = false;
-  private isSending = false;
+  private sendingMutationId: string | null = null;
   /** Identifies the current connection attempt, so that an earlier one ignores its late result. */
   private connectionId = 0;
   private connectionCleanups: (() => void)[] = [];
@@ -95,6 +95,17 @@ export class SyncEngine {
     void this.sendMutations();
   }
 
+  /** Returns false for a mutation that the SDK already holds or has sent. */
+  async discardMutation(mutationId: string): Promise<boolean> {
+    const isQueued = this.queue.mutations.getValue().some(({ id }) => id === mutationId);
+    if (!isQueued || mutationId === this.sendingMutationId) return false;
+    // A failed mutation is not sent while storage removes it.
+    this.queue.setStatus(mutationId, 'failed');
+    await this.queue.remove(mutationId);
+    void this.sendMutations();
+    return true;
+  }
+
   /** Resubscribes from the current cursors, because Firestore bills a resumed query in full. */
   reconnect(): void {
     this.disconnect();
@@ -146,14 +157,14 @@ export class SyncEngine {
 
   /** The SDK's own write queue cannot be cancelled, so it gets one mutation at a time. */
   private async sendMutations(): Promise<void> {
-    if (this.isSending) return;
-    this.isSending = true;
+    if (this.sendingMutationId !== null) return;
     while (this.connectionStatus.getValue() === 'connected') {
       const mutation = this.queue.findNextSendable();
       if (!mutation) break;
+      this.sendingMutationId = mutation.id;
       await this.sendMutation(mutation);
     }
-    this.isSending = false;
+    this.sendingMutationId = null;
   }
 
   private async sendMutation(mutation: Mutation): Promise<void> {
