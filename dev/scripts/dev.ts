@@ -1,6 +1,6 @@
 import '../emulatorEnvironment';
 import { runMain } from '../../scripts/runMain';
-import { PREVIEW_URL } from '../config';
+import { DEV_SERVER_URL, PREVIEW_URL } from '../config';
 import { ACCOUNTS, TEST_PASSWORD } from '../seed/accounts';
 import { seedDatabase } from '../seed/seedDatabase';
 import { startLivePreview } from './previewServers';
@@ -15,6 +15,9 @@ runMain(async () => {
     );
     for (const { email, description } of Object.values(ACCOUNTS))
       console.log(`  ${email.padEnd(30)} ${description}`);
+    console.log(
+      `\nSample website: ${DEV_SERVER_URL}/site\nFake portal:    ${DEV_SERVER_URL}/portal`,
+    );
     console.log('\nPress Ctrl-C to stop.');
     // Only a signal ends the process.
     await new Promise(() => undefined);

@@ -6,6 +6,10 @@ import { seedChat } from './seedChat';
 import { seedContacts } from './seedContacts';
 import { seedDeals } from './seedDeals';
 import { seedEncyclopaedia } from './seedEncyclopaedia';
+import { seedMarketplace } from './seedMarketplace';
+import { seedPublishing } from './seedPublishing';
+import { seedQuotes } from './seedQuotes';
+import { seedShows } from './seedShows';
 
 /** Fills empty emulators with fictional sample data. */
 export async function seedDatabase(): Promise<void> {
@@ -16,4 +20,8 @@ export async function seedDatabase(): Promise<void> {
   await seedActivities();
   await seedEncyclopaedia();
   await seedChat();
+  await seedQuotes();
+  await seedPublishing();
+  await seedMarketplace();
+  await seedShows();
 }

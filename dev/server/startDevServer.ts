@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { DEV_SERVER_URL, HOST, PORTS, PREVIEW_URL } from '../config';
 import { handleMediaRequest } from './handleMediaRequest';
+import { handlePortalRequest } from './handlePortalRequest';
 import { handlePushRequest } from './handlePushRequest';
+import { handleSiteRequest } from './handleSiteRequest';
 
 export type RequestHandler = (
   request: IncomingMessage,
@@ -13,7 +15,9 @@ export type RequestHandler = (
 /** Handlers by the first path segment. */
 const HANDLERS = new Map<string | undefined, RequestHandler>([
   ['media', handleMediaRequest],
+  ['portal', handlePortalRequest],
   ['push', handlePushRequest],
+  ['site', handleSiteRequest],
 ]);
 
 async function routeRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {

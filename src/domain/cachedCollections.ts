@@ -5,6 +5,12 @@ import { boatSchema } from './boat';
 import { cardSchema } from './card';
 import { contactSchema } from './contact';
 import { contactBoatLinkSchema } from './contactBoatLink';
+import { berthSchema } from './berth';
+import { networkOfferSchema } from './networkOffer';
+import { priceListSchema } from './priceList';
+import { quoteSchema } from './quote';
+import { showSchema } from './show';
+import { showVisitSchema } from './showVisit';
 import { userSchema } from './user';
 import { workgroupSchema } from './workgroup';
 
@@ -18,6 +24,12 @@ export const CACHED_SCHEMAS = {
   boards: boardSchema,
   cards: cardSchema,
   activities: activitySchema,
+  priceLists: priceListSchema,
+  quotes: quoteSchema,
+  berths: berthSchema,
+  networkOffers: networkOfferSchema,
+  shows: showSchema,
+  showVisits: showVisitSchema,
 };
 
 export type CollectionName = keyof typeof CACHED_SCHEMAS;

@@ -1,0 +1,3 @@
+import type { PublishingAdapters } from '../../functions/src/publishing/createPublishingFunctions';
+
+export const publishingAdapters: PublishingAdapters = {};

@@ -1,0 +1,1 @@
+export async function seedShows(): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { PublishingAdapters } from './createPublishingFunctions';
+
+export const publishingAdapters: PublishingAdapters = {};

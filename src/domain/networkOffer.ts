@@ -1,0 +1,3 @@
+import { workgroupRecordSchema } from './fields';
+
+export const networkOfferSchema = workgroupRecordSchema;

@@ -1,0 +1,3 @@
+import type { Catalog } from '../Catalog';
+
+export const imports = {} satisfies Catalog;

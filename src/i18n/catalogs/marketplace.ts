@@ -1,0 +1,3 @@
+import type { Catalog } from '../Catalog';
+
+export const marketplace = {} satisfies Catalog;

@@ -1,0 +1,3 @@
+import type { Catalog } from '../Catalog';
+
+export const publishing = {} satisfies Catalog;

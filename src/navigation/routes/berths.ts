@@ -1,0 +1,1 @@
+export type BerthsRoutes = { BerthList: undefined };

@@ -1,0 +1,1 @@
+export type ImportsRoutes = { Import: { recordType?: 'contacts' | 'boats' | 'priceLists' } };

@@ -1,0 +1,1 @@
+export type MarketplaceRoutes = { Marketplace: undefined };

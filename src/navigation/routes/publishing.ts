@@ -1,0 +1,5 @@
+export type PublishingRoutes = {
+  Publishing: { boatId: string };
+  PortalList: undefined;
+  ApiKeyList: undefined;
+};

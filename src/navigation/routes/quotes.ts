@@ -1,0 +1,5 @@
+export type QuotesRoutes = {
+  QuoteList: undefined;
+  QuoteDetail: { quoteId: string };
+  PriceLists: undefined;
+};

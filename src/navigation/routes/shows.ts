@@ -1,0 +1,1 @@
+export type ShowsRoutes = { ShowList: undefined };
