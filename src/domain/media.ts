@@ -59,3 +59,8 @@ export const signMediaRemovalContract = {
   request: z.object({ url: z.string().max(2_000) }),
   response: z.object({ signedUrl: z.string() }),
 } satisfies CallableContract;
+
+export function getMediaExtension(contentType: string): 'jpg' | 'png' | 'pdf' {
+  if (contentType === 'application/pdf') return 'pdf';
+  return contentType === 'image/png' ? 'png' : 'jpg';
+}

@@ -9,7 +9,12 @@ interface StackProps extends ViewProps {
 
 /** A vertical flex container. */
 export function Stack({ gap, fill, style, ...props }: StackProps) {
-  return <View {...props} style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return (
+    <View
+      {...props}
+      style={StyleSheet.flatten([gap && { gap: spacing[gap] }, fill && styles.fill, style])}
+    />
+  );
 }
 
 /** A horizontal flex container with vertically centred children. */
