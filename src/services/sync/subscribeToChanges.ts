@@ -1,21 +1,11 @@
-import {
-  collection,
-  collectionGroup,
-  onSnapshot,
-  query,
-  Timestamp,
-  where,
-  type Query,
-  type QuerySnapshot,
-} from 'firebase/firestore';
-import type { z } from 'zod';
-import { CACHED_ACTIVITY_TYPES } from '../../domain/activity';
+import { onSnapshot, type Query, type QueryDocumentSnapshot } from 'firebase/firestore';
 import { CACHED_SCHEMAS, type CollectionName } from '../../domain/cachedCollections';
 import type { WorkgroupRecord } from '../../domain/fields';
 import { SYNC_RETENTION_MS, tombstoneSchema } from '../../domain/tombstone';
 import { parseDocuments } from '../parseDocuments';
 import type { CollectionCache } from './CollectionCache';
 import type { SyncContext } from './commitMutation';
+import { fetchRecordPage, FULL_LOAD_PAGE_SIZE, queryRecords, queryTombstones } from './syncQueries';
 
 // serverTimestamp() is request time, not commit time, so the cursor trails the server's clock.
 export const CURSOR_OVERLAP_MS = 5_000;
@@ -28,26 +18,7 @@ interface ChangeSubscription {
   onChange: () => void;
   /** Called once, when the cache holds everything up to `serverTime`. */
   onCaughtUp: () => void;
-  onError: (error: Error) => void;
-}
-
-function createRecordQuery({ firestore }: SyncContext, name: CollectionName): Query {
-  if (name === 'cards') return collectionGroup(firestore, name);
-  if (name === 'activities')
-    return query(collection(firestore, name), where('type', 'in', CACHED_ACTIVITY_TYPES));
-  return collection(firestore, name);
-}
-
-/** Ignores `removed` events: a pending serverTimestamp() causes them. Tombstones signal deletes. */
-function parseChangedDocuments<Output>(
-  schema: z.ZodType<Output>,
-  snapshot: QuerySnapshot,
-): Output[] {
-  const changes = snapshot.docChanges().filter(change => change.type !== 'removed');
-  return parseDocuments(
-    schema,
-    changes.map(change => change.doc),
-  );
+  onError: (error: unknown) => void;
 }
 
 /** Feeds `cache` with the records and tombstones of one collection that are newer than its cursor. */
@@ -56,80 +27,81 @@ export function subscribeToChanges(
   { name, cache, serverTime, onChange, onCaughtUp, onError }: ChangeSubscription,
 ): () => void {
   const nextCursor = serverTime - CURSOR_OVERLAP_MS;
-  const isCursorUsable = cache.cursor !== null && cache.cursor > serverTime - SYNC_RETENTION_MS;
-  const cursor = isCursorUsable ? cache.cursor : null;
-  // A full load has no tombstones to go by, so it drops each cached record that it does not return.
-  const unconfirmedIds = new Set(cursor === null ? cache.records.keys() : []);
-  const unsyncedSources = new Set(['records', 'tombstones']);
+  const unsyncedQueries = new Set<Query>();
+  const subscriptions: (() => void)[] = [];
+  let isCancelled = false;
 
-  function applyRecords(snapshot: QuerySnapshot): boolean {
-    const records = parseChangedDocuments<WorkgroupRecord>(CACHED_SCHEMAS[name], snapshot);
-    for (const record of records) {
-      cache.setRecord(record.id, record);
-      unconfirmedIds.delete(record.id);
+  function applyRecords(documents: QueryDocumentSnapshot[]) {
+    parseDocuments<WorkgroupRecord>(CACHED_SCHEMAS[name], documents).forEach(record =>
+      cache.setRecord(record.id, record),
+    );
+  }
+
+  function applyTombstones(documents: QueryDocumentSnapshot[]) {
+    for (const { recordId, updatedAt } of parseDocuments(tombstoneSchema, documents)) {
+      const record = cache.records.get(recordId);
+      if (record && record.updatedAt <= updatedAt) cache.setRecord(recordId, undefined);
     }
-    return records.length > 0;
   }
 
-  function applyTombstones(snapshot: QuerySnapshot): boolean {
-    const tombstones = parseChangedDocuments(tombstoneSchema, snapshot).filter(
-      tombstone =>
-        (cache.records.get(tombstone.recordId)?.updatedAt ?? Infinity) <= tombstone.updatedAt,
-    );
-    tombstones.forEach(tombstone => cache.setRecord(tombstone.recordId, undefined));
-    return tombstones.length > 0;
-  }
-
-  function subscribeToSource(
-    source: string,
-    sourceQuery: Query,
-    startTime: number,
-    applySnapshot: (snapshot: QuerySnapshot) => boolean,
-  ) {
-    const changeQuery = query(
-      sourceQuery,
-      where('workgroupId', '==', context.workgroupId),
-      where('updatedAt', '>', Timestamp.fromMillis(startTime)),
-    );
+  function subscribeToQuery(query: Query, applyDocuments: typeof applyRecords) {
+    unsyncedQueries.add(query);
     return onSnapshot(
-      changeQuery,
+      query,
       { includeMetadataChanges: true },
       snapshot => {
-        const hasChanges = applySnapshot(snapshot);
-        const hasCaughtUp =
+        // A pending serverTimestamp() also causes `removed` events, so only tombstones delete.
+        const changes = snapshot.docChanges().filter(change => change.type !== 'removed');
+        applyDocuments(changes.map(change => change.doc));
+        if (changes.length > 0) onChange();
+        if (
           !snapshot.metadata.fromCache &&
-          unsyncedSources.delete(source) &&
-          unsyncedSources.size === 0;
-        if (hasCaughtUp) {
-          unconfirmedIds.forEach(id => cache.setRecord(id, undefined));
+          unsyncedQueries.delete(query) &&
+          unsyncedQueries.size === 0
+        ) {
           cache.cursor = nextCursor;
+          onCaughtUp();
         }
-        if (hasChanges || (hasCaughtUp && cursor === null)) onChange();
-        if (hasCaughtUp) onCaughtUp();
         void cache.persist();
       },
       onError,
     );
   }
 
-  const tombstoneQuery = query(
-    collection(context.firestore, 'tombstones'),
-    where('collection', '==', name),
-  );
-  const unsubscribeFromRecords = subscribeToSource(
-    'records',
-    createRecordQuery(context, name),
-    cursor ?? 0,
-    applyRecords,
-  );
-  const unsubscribeFromTombstones = subscribeToSource(
-    'tombstones',
-    tombstoneQuery,
-    cursor ?? nextCursor,
-    applyTombstones,
-  );
+  function subscribeFrom(cursor: number) {
+    subscriptions.push(
+      subscribeToQuery(queryRecords(context, name, cursor), applyRecords),
+      subscribeToQuery(queryTombstones(context, name, cursor), applyTombstones),
+    );
+  }
+
+  /** Loads in pages, because a listener would keep a second copy of every document in the SDK. */
+  async function loadInFullAndSubscribe() {
+    // A full load has no tombstones, so it drops each cached record that the server does not return.
+    const unconfirmedIds = new Set(cache.records.keys());
+    let documents: QueryDocumentSnapshot[] = [];
+    do {
+      documents = await fetchRecordPage(context, name, documents.at(-1));
+      if (isCancelled) return;
+      applyRecords(documents);
+      documents.forEach(document => unconfirmedIds.delete(document.id));
+    } while (documents.length === FULL_LOAD_PAGE_SIZE);
+
+    unconfirmedIds.forEach(id => cache.setRecord(id, undefined));
+    cache.cursor = nextCursor;
+    onChange();
+    subscribeFrom(nextCursor);
+  }
+
+  if (cache.cursor !== null && cache.cursor > serverTime - SYNC_RETENTION_MS) {
+    subscribeFrom(cache.cursor);
+  } else {
+    loadInFullAndSubscribe().catch((error: unknown) => {
+      if (!isCancelled) onError(error);
+    });
+  }
   return () => {
-    unsubscribeFromRecords();
-    unsubscribeFromTombstones();
+    isCancelled = true;
+    subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }
