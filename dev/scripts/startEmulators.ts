@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
+import { getErrorCode } from '../../src/services/errors';
 import { FUNCTIONS_URL, PORTS, PROJECT_ID } from '../config';
 
 const LOG_PATH = 'emulators.log';
@@ -12,6 +13,15 @@ const STARTUP_TIMEOUT_MS = 240_000;
 async function areFunctionsReady(): Promise<boolean> {
   const response = await fetch(`${FUNCTIONS_URL}/checkReadiness`).catch(() => null);
   return response?.ok === true;
+}
+
+/** The CLI can leave a functions process behind. Its children share its process group. */
+function terminateProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId);
+  } catch (error) {
+    if (getErrorCode(error) !== 'ESRCH') throw error;
+  }
 }
 
 /** Starts the Auth, Firestore and Functions emulators. Returns a function that stops them. */
@@ -48,5 +58,6 @@ export async function startEmulators(): Promise<() => Promise<void>> {
   return async () => {
     interruptChild();
     await exitPromise;
+    if (child.pid) terminateProcessGroup(child.pid);
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PHOTO_COUNT, type Boat } from '../domain/boat';
-import { createMediaPath, MAX_MEDIA_SIZE_BYTES } from '../domain/media';
+import { createMediaPath, getMediaExtension, MAX_MEDIA_SIZE_BYTES } from '../domain/media';
 import { appendPhoto, removePhoto } from './boats';
 import type { Adapters } from './device/Adapters';
 import type { LocalFile } from './device/LocalFile';
@@ -24,13 +24,9 @@ export interface PhotoUpload extends StoredUpload {
   status: 'waiting' | 'uploading' | 'failed';
 }
 
-function getExtension({ contentType }: StoredUpload) {
-  return contentType === 'image/png' ? 'png' : 'jpg';
-}
-
 /** iOS displays a local image only if its name has an extension. */
 function getFileName(upload: StoredUpload): string {
-  return `${upload.id}.${getExtension(upload)}`;
+  return `${upload.id}.${getMediaExtension(upload.contentType)}`;
 }
 
 /** Keeps each photo on the phone until it is uploaded, and only then adds its URL to the boat. */
@@ -171,7 +167,7 @@ export class PhotoUploadQueue {
       this.session.workgroupId,
       `boats/${boatId}`,
       id,
-      getExtension(upload),
+      getMediaExtension(upload.contentType),
     );
     const url = await mediaStore.upload({ ...upload, name: getFileName(upload) }, path);
     if (!this.isRunning) return;

@@ -92,6 +92,15 @@ export const common = {
     ru: 'Изменить',
     nl: 'Bewerken',
   },
+  import: {
+    en: 'Import',
+    it: 'Importa',
+    fr: 'Importer',
+    de: 'Importieren',
+    es: 'Importar',
+    ru: 'Импорт',
+    nl: 'Importeren',
+  },
   retry: {
     en: 'Retry',
     it: 'Riprova',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatDetailLayout } from '../../components/boats/BoatDetailLayout';
 import { BOAT_STATUS_STYLES, BoatStatusBadge } from '../../components/boats/BoatStatusBadge';
+import { ReassignSheet } from '../../components/members/ReassignSheet';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { ActionSheet, Button, Touchable } from '../../components/ui';
 import { useToast } from '../../context/FeedbackContext';
@@ -23,7 +24,9 @@ export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
   const user = useCurrentUser();
   const showToast = useToast();
   const confirmDeletion = useDeleteConfirmation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'status' | 'encyclopaedia' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'menu' | 'status' | 'encyclopaedia' | 'reassign' | null
+  >(null);
   const closeSheet = () => setOpenSheet(null);
   const boatId = boat.id;
 
@@ -101,6 +104,11 @@ export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
             subtitle: t('boats.copyHint'),
             onPress: copyAndOpen,
           },
+          user.role === 'admin' && {
+            icon: 'swap-horizontal',
+            title: t('settings.reassign'),
+            onPress: () => setOpenSheet('reassign'),
+          },
           canDeleteBoat(user, boat) && {
             icon: 'trash-outline',
             title: t('boats.deleteBoat'),
@@ -120,6 +128,12 @@ export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
           isSelected: status === boat.status,
           onPress: () => updateBoat(session, boat, { status }),
         }))}
+      />
+      <ReassignSheet
+        record={{ collection: 'boats', id: boatId }}
+        ownerUserId={boat.listerUserId}
+        isOpen={openSheet === 'reassign'}
+        onClose={closeSheet}
       />
       {openSheet === 'encyclopaedia' && (
         <EncyclopaediaSheet

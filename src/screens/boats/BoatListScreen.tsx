@@ -43,6 +43,12 @@ export function BoatListScreen() {
           message={t('boats.emptyMessage')}
         >
           <Button icon="add" label={t('boats.addBoat')} onPress={openEditor} />
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('common.import')}
+            onPress={() => navigation.navigate('Import', { recordType: 'boats' })}
+          />
         </EmptyState>
       )}
       <BoatFilterSheet

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactChatTile } from '../../components/chat/ContactChatTile';
 import { OutcomeBanner } from '../../components/contacts/OutcomeBanner';
 import { ActionSheet, ActionTile, Inline } from '../../components/ui';
 import type { Contact } from '../../domain/contact';
@@ -53,6 +54,7 @@ export function ContactActions({ contact }: { contact: Contact }) {
       <Inline wrap>
         <OutreachTile contact={contact} type="call" onLogged={setLoggedActivityId} />
         <OutreachTile contact={contact} type="email" onLogged={setLoggedActivityId} />
+        <ContactChatTile contact={contact} />
         <ActionTile
           icon="create-outline"
           label={t('contacts.activity.note')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PreviewSection } from '../../components/contacts/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
+import { ReassignButton } from '../../components/members/ReassignButton';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RowGroupItem, Screen, ScreenList, Stack, StackHeader, Text } from '../../components/ui';
@@ -33,7 +34,13 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
   const isOwner = contact.ownerUserId === userId;
   return (
     <Screen>
-      <StackHeader>{isOwner && <OwnerControls contact={contact} />}</StackHeader>
+      <StackHeader>
+        {isOwner && <OwnerControls contact={contact} />}
+        <ReassignButton
+          record={{ collection: 'contacts', id: contactId }}
+          ownerUserId={contact.ownerUserId}
+        />
+      </StackHeader>
       <OfflineBanner />
       <ScreenList
         data={timeline.activities}

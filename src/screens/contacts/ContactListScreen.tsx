@@ -33,6 +33,12 @@ export function ContactListScreen() {
           message={t('contacts.emptyMessage')}
         >
           <Button icon="add" label={t('contacts.addContact')} onPress={openEditor} />
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('common.import')}
+            onPress={() => navigation.navigate('Import', { recordType: 'contacts' })}
+          />
         </EmptyState>
       )}
     </Screen>

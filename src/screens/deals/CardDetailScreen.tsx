@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BoatThumbnail } from '../../components/boats/BoatImage';
-import { ReassignSheet } from '../../components/members/ReassignSheet';
+import { ReassignButton } from '../../components/members/ReassignButton';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncBadge } from '../../components/sync/SyncBadge';
@@ -27,7 +27,6 @@ import { useSession } from '../../context/SessionContext';
 import { resolveColumn } from '../../domain/board';
 import { getBoatTitle, getCoverUrl } from '../../domain/boat';
 import { useBoat } from '../../hooks/useBoats';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
@@ -49,8 +48,6 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const owner = useRecord('users', card?.ownerUserId);
   const boat = useBoat(card?.boatId);
   const [isMoveMenuOpen, setIsMoveMenuOpen] = useState(false);
-  const [isReassignOpen, setIsReassignOpen] = useState(false);
-  const isAdmin = useCurrentUser().role === 'admin';
   if (!card || !board) return <MissingRecordScreen collection="cards" />;
 
   const column = resolveColumn(board, card.columnId);
@@ -75,13 +72,10 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
         {isOwner && (
           <IconButton icon="trash-outline" label={t('deals.deleteDeal')} onPress={deleteAndClose} />
         )}
-        {isAdmin && !isOwner && (
-          <Button
-            variant="link"
-            label={t('settings.reassign')}
-            onPress={() => setIsReassignOpen(true)}
-          />
-        )}
+        <ReassignButton
+          record={{ collection: 'cards', id: card.id, boardId: board.id }}
+          ownerUserId={card.ownerUserId}
+        />
       </StackHeader>
       <OfflineBanner />
       <ScreenContent>
@@ -148,12 +142,6 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
       {isMoveMenuOpen && (
         <MoveCardSheet board={board} card={card} onClose={() => setIsMoveMenuOpen(false)} />
       )}
-      <ReassignSheet
-        record={{ collection: 'cards', id: card.id, boardId: board.id }}
-        ownerUserId={card.ownerUserId}
-        isOpen={isReassignOpen}
-        onClose={() => setIsReassignOpen(false)}
-      />
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
   Avatar,
   Badge,
-  Button,
   ListRow,
   NavigationRow,
   RowGroup,
@@ -15,8 +14,10 @@ import {
   Text,
 } from '../../components/ui';
 import { useConfirmation } from '../../context/FeedbackContext';
+import { usePhotoUploadQueue } from '../../context/PhotoUploadContext';
 import { useSession, useSessionManager } from '../../context/SessionContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useObservable } from '../../hooks/useObservable';
 import { useRecord } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,16 +32,15 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirmation();
   const unsentCount = useUnsentMutations().length;
+  const uploadCount = useObservable(usePhotoUploadQueue().uploads).length;
 
   async function confirmSignOut() {
+    const count = unsentCount + uploadCount;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
-      message:
-        unsentCount > 0
-          ? t('settings.signOutUnsent', { count: unsentCount })
-          : t('settings.signOutMessage'),
-      confirmLabel: t(unsentCount > 0 ? 'settings.discardAndSignOut' : 'settings.signOutNow'),
-      isDestructive: unsentCount > 0,
+      message: count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage'),
+      confirmLabel: t(count > 0 ? 'settings.discardAndSignOut' : 'settings.signOutNow'),
+      isDestructive: count > 0,
     });
     if (isConfirmed) await sessionManager.signOut();
   }
@@ -68,6 +68,12 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
               title={t('settings.pendingEdits')}
               trailing={unsentCount > 0 && <Badge tone="warning" label={String(unsentCount)} />}
               onPress={() => navigation.navigate('PendingEdits')}
+            />
+            <NavigationRow
+              icon="download-outline"
+              tone="success"
+              title={t('common.import')}
+              onPress={() => navigation.navigate('Import', {})}
             />
             <NavigationRow
               icon="lock-closed-outline"

@@ -12,6 +12,7 @@ import { useOpenCards } from '../../hooks/useOpenCards';
 import { useIsLoaded, useRecordsById } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { EnquiryRow } from './EnquiryRow';
+import { Shortcuts } from './Shortcuts';
 import { SuggestionsSection } from './SuggestionsSection';
 import { TodayHeader } from './TodayHeader';
 import { useCurrentTime } from './useCurrentTime';
@@ -79,6 +80,7 @@ export function TodayScreen() {
       <OfflineBanner />
       {isLoaded ? (
         <ScreenContent>
+          <Shortcuts />
           <SuggestionsSection />
           <DeadlinesSection />
           <EnquiriesSection now={now} />
