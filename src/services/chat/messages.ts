@@ -7,7 +7,7 @@ import {
   setDoc,
   writeBatch,
 } from 'firebase/firestore';
-import { createMediaPath, MAX_MEDIA_SIZE_BYTES } from '../../domain/media';
+import { createMediaPath, getMediaExtension, MAX_MEDIA_SIZE_BYTES } from '../../domain/media';
 import { getAttachmentType, type Attachment, type Message } from '../../domain/message';
 import type { LocalFile } from '../device/LocalFile';
 import type { MediaStore } from '../device/MediaStore';
@@ -46,11 +46,6 @@ export function createAttachment(
   return { url, type: getAttachmentType(contentType), name, sizeBytes };
 }
 
-function getExtension({ contentType }: LocalFile) {
-  if (getAttachmentType(contentType) === 'pdf') return 'pdf';
-  return contentType === 'image/png' ? 'png' : 'jpg';
-}
-
 export async function uploadAttachment(
   { workgroupId, userId, sync }: Session,
   mediaStore: MediaStore,
@@ -61,7 +56,12 @@ export async function uploadAttachment(
       `sizeBytes must be at most ${MAX_MEDIA_SIZE_BYTES}, received ${file.sizeBytes}`,
     );
   }
-  const path = createMediaPath(workgroupId, `chat/${userId}`, sync.createId(), getExtension(file));
+  const path = createMediaPath(
+    workgroupId,
+    `chat/${userId}`,
+    sync.createId(),
+    getMediaExtension(file.contentType),
+  );
   return createAttachment(file, await mediaStore.upload(file, path));
 }
 
