@@ -15,7 +15,6 @@ import {
   storedTimestamp,
   workgroupRecordSchema,
 } from './fields';
-import type { User } from './user';
 
 export const MAX_PHOTO_COUNT = 30;
 export const MAX_SPEC_COUNT = 100;
@@ -145,16 +144,11 @@ export function listFreeFormSpecs(boat: Pick<Boat, 'specs'>): { label: string; v
     .sort((a, b) => a.label.localeCompare(b.label));
 }
 
+export const MARKETPLACE_STATUSES: BoatStatus[] = ['available', 'under_offer'];
+
 /** Whether other workgroups can read the boat. */
 export function isOnMarketplace(boat: Pick<Boat, 'sharedToMarketplace' | 'status'>): boolean {
-  return boat.sharedToMarketplace && ['available', 'under_offer'].includes(boat.status);
-}
-
-export function canDeleteBoat(user: User, boat: Boat): boolean {
-  return (
-    user.workgroupId === boat.workgroupId &&
-    (user.role === 'admin' || user.id === boat.listerUserId)
-  );
+  return boat.sharedToMarketplace && MARKETPLACE_STATUSES.includes(boat.status);
 }
 
 /** A draft of a similar boat. The name and the owner identify one hull, so they are not copied. */

@@ -50,6 +50,10 @@ export const shortTextInput = z.string().trim().max(MAX_SHORT_TEXT_LENGTH);
 export const requiredTextInput = shortTextInput.min(1);
 export const longTextInput = z.string().trim().max(MAX_LONG_TEXT_LENGTH);
 export const emailInput = shortTextInput.pipe(z.email({ pattern: EMAIL_PATTERN }));
+export const optionalEmailInput = z.union(
+  [shortTextInput.length(0), emailInput],
+  'validation.email',
+);
 export const priceInput = z.number().min(0).max(1_000_000_000);
 export const lengthInput = z.number().positive().max(200);
 export const calendarDateInput = z.iso.date();

@@ -25,6 +25,11 @@ export function isActiveAdmin(user: User): boolean {
   return user.active && user.role === 'admin';
 }
 
+/** Whether `user` may delete a boat or berth of their workgroup. */
+export function isListerOrAdmin(user: User, record: { listerUserId: string }): boolean {
+  return user.role === 'admin' || user.id === record.listerUserId;
+}
+
 /** An inactive user with no recorded reason, as after a console edit, counts as the operator's. */
 export function listInactiveReasons(user: User): InactiveReason[] {
   if (user.active) return [];

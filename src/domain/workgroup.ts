@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallableContract } from './callable';
 import {
-  emailInput,
+  optionalEmailInput,
   requiredTextInput,
   shortTextInput,
   nullableText,
@@ -37,7 +37,7 @@ export const workgroupInputSchema = z.object({
   postcode: shortTextInput,
   town: shortTextInput,
   phone: shortTextInput,
-  email: z.union([shortTextInput.length(0), emailInput], 'validation.email'),
+  email: optionalEmailInput,
 });
 export type WorkgroupInput = z.infer<typeof workgroupInputSchema>;
 

@@ -7,7 +7,7 @@ import { handleBoardDeletion } from './handleBoardDeletion';
 async function removeContactReferences(workgroupId: string, contactId: string): Promise<void> {
   await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'contactId', contactId, null);
   await replaceFieldValue(queryWorkgroup('boats', workgroupId), 'ownerContactId', contactId, null);
-  for (const collection of ['contactBoatLinks', 'activities']) {
+  for (const collection of ['contactBoatLinks', 'activities', 'showVisits']) {
     await deleteMatching(
       queryWorkgroup(collection, workgroupId).where('contactId', '==', contactId),
     );

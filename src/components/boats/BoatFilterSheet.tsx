@@ -21,12 +21,20 @@ import { BottomSheet, Button, ScreenToolbar } from '../ui';
 
 interface BoatFilterSheetProps {
   isOpen: boolean;
+  /** False for a paged list, whose order the server decides. */
+  isSortable?: boolean;
   filter: BoatFilter;
   onChange: (filter: BoatFilter) => void;
   onClose: () => void;
 }
 
-export function BoatFilterSheet({ isOpen, filter, onChange, onClose }: BoatFilterSheetProps) {
+export function BoatFilterSheet({
+  isOpen,
+  isSortable = true,
+  filter,
+  onChange,
+  onClose,
+}: BoatFilterSheetProps) {
   const { t } = useTranslation();
 
   function applyFilter(nextFilter: BoatFilter) {
@@ -35,7 +43,11 @@ export function BoatFilterSheet({ isOpen, filter, onChange, onClose }: BoatFilte
   }
 
   return (
-    <BottomSheet isOpen={isOpen} title={t('boats.filterAndSort')} onClose={onClose}>
+    <BottomSheet
+      isOpen={isOpen}
+      title={t(isSortable ? 'boats.filterAndSort' : 'marketplace.filter')}
+      onClose={onClose}
+    >
       <Form schema={boatFilterSchema} initialValues={filter} onSubmit={applyFilter}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
           <MultiChoiceField
@@ -52,12 +64,14 @@ export function BoatFilterSheet({ isOpen, filter, onChange, onClose }: BoatFilte
             <PriceField name="priceMinEur" label={t('boats.priceFrom')} />
             <PriceField name="priceMaxEur" label={t('boats.priceTo')} />
           </FieldRow>
-          <ChoiceField
-            name="sortOrder"
-            label={t('boats.sortBy')}
-            options={boatSortOrderSchema.options}
-            getLabel={sortOrder => t(`boats.sortOrder.${sortOrder}`)}
-          />
+          {isSortable && (
+            <ChoiceField
+              name="sortOrder"
+              label={t('boats.sortBy')}
+              options={boatSortOrderSchema.options}
+              getLabel={sortOrder => t(`boats.sortOrder.${sortOrder}`)}
+            />
+          )}
         </ScrollView>
         <ScreenToolbar>
           <FieldRow>

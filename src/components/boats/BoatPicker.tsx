@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBoatTitle, getCoverUrl } from '../../domain/boat';
-import { filterByQuery } from '../../domain/searchText';
+import { DEFAULT_BOAT_FILTER, filterBoats } from '../../domain/boatFilter';
 import { useBoats, useBoatsById } from '../../hooks/useBoats';
+import { joinDetails } from '../../i18n/joinDetails';
 import { PickerField, type PickerFieldProps, type PickerSheetProps } from '../form';
+import { NetworkBadge } from '../marketplace/NetworkBadge';
 import { BottomSheet, PickerList } from '../ui';
 import { BoatThumbnail } from './BoatImage';
 
@@ -11,7 +13,10 @@ function BoatPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) 
   const { t } = useTranslation();
   const boats = useBoats();
   const [query, setQuery] = useState('');
-  const results = useMemo(() => filterByQuery(boats, query, getBoatTitle), [boats, query]);
+  const results = useMemo(
+    () => filterBoats(boats, { ...DEFAULT_BOAT_FILTER, sortOrder: 'title' }, query),
+    [boats, query],
+  );
   return (
     <PickerList
       items={results}
@@ -21,6 +26,12 @@ function BoatPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) 
       getRowProps={boat => ({
         title: getBoatTitle(boat),
         leading: <BoatThumbnail url={getCoverUrl(boat)} />,
+        subtitle: joinDetails(
+          boat.year,
+          boat.name,
+          boat.status !== 'available' && t(`boats.status.${boat.status}`),
+        ),
+        trailing: <NetworkBadge boat={boat} />,
         isSelected: boat.id === selectedValue,
         onPress: () => {
           onClose();

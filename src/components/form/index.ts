@@ -1,3 +1,4 @@
+export { CheckboxField } from './CheckboxField';
 export { ChoiceField, MultiChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
 export { DiscardGuard, useDiscardConfirmation } from './DiscardGuard';

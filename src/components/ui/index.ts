@@ -22,6 +22,7 @@ export { Screen, ScreenContent, ScreenFooter, ScreenToolbar } from './Screen';
 export { ScreenList } from './ScreenList';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
+export { SegmentedTabs } from './SegmentedTabs';
 export { Skeleton } from './Skeleton';
 export { Inline, Stack } from './Stack';
 export { ProgressBar, StepProgress } from './StepProgress';

@@ -1,1 +1,5 @@
-export type BerthsRoutes = { BerthList: undefined };
+export type BerthsRoutes = {
+  BerthList: undefined;
+  BerthDetail: { berthId: string };
+  BerthEditor: { berthId?: string };
+};

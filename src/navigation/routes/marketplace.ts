@@ -1,1 +1,5 @@
-export type MarketplaceRoutes = { Marketplace: undefined };
+export type MarketplaceRoutes = {
+  Marketplace: undefined;
+  SharedBoat: { boatId: string };
+  SharedBerth: { berthId: string };
+};

@@ -8,16 +8,18 @@ import { SyncBadge } from '../../components/sync/SyncBadge';
 import { ActionSheet, Button, Touchable } from '../../components/ui';
 import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { boatStatusSchema, canDeleteBoat, getBoatTitle } from '../../domain/boat';
+import { boatStatusSchema, getBoatTitle, type Boat } from '../../domain/boat';
+import { isListerOrAdmin } from '../../domain/user';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { copyBoat, deleteBoat, updateBoat } from '../../services/boats';
 import { BoatOverview } from './BoatOverview';
 import { createBoatScreen } from './createBoatScreen';
 import { EncyclopaediaSheet } from './EncyclopaediaSheet';
+import { NetworkBoatDetail } from './NetworkBoatDetail';
 import { AddPhotosButton } from './photos/AddPhotosButton';
 
-export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
+function OwnBoatDetail({ boat }: { boat: Boat }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
@@ -109,7 +111,7 @@ export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
             title: t('settings.reassign'),
             onPress: () => setOpenSheet('reassign'),
           },
-          canDeleteBoat(user, boat) && {
+          isListerOrAdmin(user, boat) && {
             icon: 'trash-outline',
             title: t('boats.deleteBoat'),
             isDestructive: true,
@@ -145,4 +147,9 @@ export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
       )}
     </>
   );
+}
+
+export const BoatDetailScreen = createBoatScreen(function BoatDetail({ boat }) {
+  const isOwnBoat = boat.workgroupId === useSession().workgroupId;
+  return isOwnBoat ? <OwnBoatDetail boat={boat} /> : <NetworkBoatDetail boat={boat} />;
 });

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatCard } from '../../components/boats/BoatCard';
+import { NetworkBadge } from '../../components/marketplace/NetworkBadge';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import {
   Chip,
@@ -41,7 +42,12 @@ const BoatListRow = memo(function BoatListRow({
     <BoatCard
       boat={boat}
       buyerCount={buyerCount}
-      badges={<SyncBadge collection="boats" id={boat.id} />}
+      badges={
+        <>
+          <NetworkBadge boat={boat} />
+          <SyncBadge collection="boats" id={boat.id} />
+        </>
+      }
       onPress={() => navigation.navigate('BoatDetail', { boatId: boat.id })}
     />
   );

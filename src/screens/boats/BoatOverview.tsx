@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PreviewSection } from '../../components/contacts/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { IconAvatar, ListRow, RowGroup } from '../../components/ui';
+import { useSession } from '../../context/SessionContext';
 import { MAX_PHOTO_COUNT, type Boat } from '../../domain/boat';
 import { useBoatPhotos } from '../../hooks/useBoatPhotos';
 import { joinDetails } from '../../i18n/joinDetails';
+import { BoatSharingRow } from './BoatSharingRow';
 import { RelatedContactRow } from './RelatedContactRow';
 import { useBoatRelations } from './useBoatRelations';
 
@@ -35,6 +37,7 @@ export function BoatOverview({ boat }: { boat: Boat }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { buyers, owners, interestedContacts, cards } = useBoatRelations(boat);
+  const isOwnBoat = boat.workgroupId === useSession().workgroupId;
   const buyerNames = buyers
     .slice(0, 2)
     .map(buyer => buyer.name)
@@ -57,7 +60,8 @@ export function BoatOverview({ boat }: { boat: Boat }) {
           hasChevron
           onPress={() => navigation.navigate('BoatBuyers', { boatId: boat.id })}
         />
-        <PhotosRow boat={boat} />
+        {isOwnBoat && <PhotosRow boat={boat} />}
+        {isOwnBoat && <BoatSharingRow boat={boat} />}
         {owners.map(owner => (
           <RelatedContactRow
             key={owner.id}

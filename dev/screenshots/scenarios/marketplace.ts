@@ -1,0 +1,34 @@
+import type { Scenario } from '../Scenario';
+
+const marketplaceRoute = { name: 'Marketplace' } as const;
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'berths',
+    route: { name: 'BerthList' },
+    states: ['empty', 'loading', 'error', 'offline'],
+  },
+  {
+    name: 'berth',
+    route: { name: 'BerthDetail', params: { berthId: 'berth-d-31' } },
+    states: ['offline'],
+  },
+  { name: 'berth-editor', route: { name: 'BerthEditor', params: { berthId: 'berth-c-08' } } },
+  { name: 'marketplace', route: marketplaceRoute, states: ['loading', 'error', 'offline'] },
+  {
+    name: 'marketplace-berths',
+    route: marketplaceRoute,
+    prepare: (page, t) => page.getByRole('tab', { name: t('berths.title') }).click(),
+  },
+  { name: 'marketplace-boat', route: { name: 'SharedBoat', params: { boatId: 'amel-50' } } },
+  { name: 'marketplace-berth', route: { name: 'SharedBerth', params: { berthId: 'berth-1436' } } },
+  {
+    name: 'marketplace-offered-boat',
+    route: { name: 'BoatDetail', params: { boatId: 'jeanneau-leader-40' } },
+  },
+  {
+    name: 'marketplace-sharing',
+    route: { name: 'BoatDetail', params: { boatId: 'prestige-420' } },
+    prepare: (page, t) => page.getByRole('switch', { name: t('marketplace.share') }).click(),
+  },
+];
