@@ -1,1 +1,6 @@
-export type ShowsRoutes = { ShowList: undefined };
+export type ShowsRoutes = {
+  ShowList: undefined;
+  ShowDetail: { showId: string };
+  ShowEditor: { showId?: string };
+  ReceptionDesk: { showId: string };
+};
