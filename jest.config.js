@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'any-ascii',
   'color[^/]*',
+  'iconv-lite',
   'request-filtering-agent',
   'standard-navigation',
 ];
