@@ -1,0 +1,75 @@
+import type { Content } from 'pdfmake/interfaces';
+import type { Boat } from '../../../src/domain/boat';
+import {
+  createBoatTitle,
+  createDescription,
+  createEquipment,
+  createKeyFigures,
+  createPhoto,
+  createSpecifications,
+  getDescription,
+} from './boatBlocks';
+import type { PdfLanguage } from './getPdfLanguage';
+import type { PdfImage } from './loadImages';
+import { CONTENT_WIDTH, PAGE_WIDTH, SIDE_MARGIN } from './theme';
+
+const COVER_HEIGHT = 420;
+const PHOTO_GAP = 8;
+const PHOTO_ASPECT_RATIO = 1.58;
+const PHOTOS_PER_PAGE = 5;
+
+/** The number of photos in each row, by the number of photos on the page. */
+const ROW_LENGTHS: Record<number, number[]> = {
+  1: [1],
+  2: [1, 1],
+  3: [1, 2],
+  4: [1, 3],
+  5: [1, 2, 2],
+};
+
+function createPhotoRow(photos: PdfImage[]): Content {
+  const width = (CONTENT_WIDTH - PHOTO_GAP * (photos.length - 1)) / photos.length;
+  return {
+    columnGap: PHOTO_GAP,
+    marginBottom: PHOTO_GAP,
+    columns: photos.map(photo => ({
+      width,
+      stack: [createPhoto(photo, width, width / PHOTO_ASPECT_RATIO)],
+    })),
+  };
+}
+
+function createPhotoPages(photos: PdfImage[]): Content[] {
+  const remainingPhotos = [...photos];
+  const pages: Content[] = [];
+  while (remainingPhotos.length > 0) {
+    const pagePhotos = remainingPhotos.splice(0, PHOTOS_PER_PAGE);
+    const rowLengths = ROW_LENGTHS[pagePhotos.length] ?? [];
+    const rows = rowLengths.map(rowLength => createPhotoRow(pagePhotos.splice(0, rowLength)));
+    pages.push({ pageBreak: 'before', stack: rows });
+  }
+  return pages;
+}
+
+export function createBrochureContent(
+  boat: Boat,
+  [cover, ...otherPhotos]: PdfImage[],
+  language: PdfLanguage,
+): Content[] {
+  const summary = [createBoatTitle(boat, language), createKeyFigures(boat, language)];
+  const details = [
+    createDescription(getDescription(boat, language), language),
+    createSpecifications(boat, language),
+    createEquipment(boat, language),
+  ].flat();
+  if (!cover) return [...summary, ...details];
+  return [
+    {
+      stack: [createPhoto(cover, PAGE_WIDTH, COVER_HEIGHT)],
+      margin: [-SIDE_MARGIN, 0, -SIDE_MARGIN, 48],
+    },
+    ...summary,
+    details.length > 0 ? { pageBreak: 'before', stack: details } : [],
+    ...createPhotoPages(otherPhotos),
+  ];
+}

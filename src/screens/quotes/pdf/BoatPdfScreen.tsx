@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Screen, StackHeader } from '../../../components/ui';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useSession } from '../../../context/SessionContext';
+import { LOCALE_NAMES } from '../../../domain/locale';
+import type { ScreenProps } from '../../../navigation/routes';
+import { fetchBoatPdf } from '../../../services/pdfs';
+import { GeneratedPdfView } from './GeneratedPdfView';
+import { SendActions } from './SendActions';
+import { SyncGate } from './SyncGate';
+
+export function BoatPdfScreen({ route: { params } }: ScreenProps<'BoatPdf'>) {
+  const { t } = useTranslation();
+  const { fileStore } = useAdapters();
+  const session = useSession();
+  const fetchPdf = useCallback(
+    () => fetchBoatPdf(session, fileStore, params),
+    [session, fileStore, params],
+  );
+  return (
+    <Screen>
+      <StackHeader title={t(`quotes.document.${params.documentType}`)}>
+        <Badge icon="language-outline" label={LOCALE_NAMES[params.lang]} />
+      </StackHeader>
+      <SyncGate collection="boats" id={params.boatId}>
+        <GeneratedPdfView fetchPdf={fetchPdf} renderFooter={file => <SendActions file={file} />} />
+      </SyncGate>
+    </Screen>
+  );
+}
