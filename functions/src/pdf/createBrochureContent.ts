@@ -13,7 +13,8 @@ import type { PdfLanguage } from './getPdfLanguage';
 import type { PdfImage } from './loadImages';
 import { CONTENT_WIDTH, PAGE_WIDTH, SIDE_MARGIN } from './theme';
 
-const COVER_HEIGHT = 420;
+const COVER_HEIGHT = 440;
+const LEAD_PHOTO_HEIGHT = 280;
 const PHOTO_GAP = 8;
 const PHOTO_ASPECT_RATIO = 1.58;
 const PHOTOS_PER_PAGE = 5;
@@ -53,11 +54,12 @@ function createPhotoPages(photos: PdfImage[]): Content[] {
 
 export function createBrochureContent(
   boat: Boat,
-  [cover, ...otherPhotos]: PdfImage[],
+  [cover, leadPhoto, ...otherPhotos]: PdfImage[],
   language: PdfLanguage,
 ): Content[] {
   const summary = [createBoatTitle(boat, language), createKeyFigures(boat, language)];
   const details = [
+    leadPhoto ? createPhoto(leadPhoto, CONTENT_WIDTH, LEAD_PHOTO_HEIGHT) : [],
     createDescription(getDescription(boat, language), language),
     createSpecifications(boat, language),
     createEquipment(boat, language),
@@ -66,7 +68,7 @@ export function createBrochureContent(
   return [
     {
       stack: [createPhoto(cover, PAGE_WIDTH, COVER_HEIGHT)],
-      margin: [-SIDE_MARGIN, 0, -SIDE_MARGIN, 48],
+      margin: [-SIDE_MARGIN, 0, -SIDE_MARGIN, 40],
     },
     ...summary,
     details.length > 0 ? { pageBreak: 'before', stack: details } : [],
