@@ -1,1 +1,6 @@
-export type ImportsRoutes = { Import: { recordType?: 'contacts' | 'boats' | 'priceLists' } };
+import type { RecordType } from '../../domain/importFields';
+
+export type ImportsRoutes = {
+  Import: { recordType?: RecordType } | undefined;
+  Export: undefined;
+};
