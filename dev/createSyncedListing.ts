@@ -1,0 +1,22 @@
+import { createAdvert } from '../functions/src/publishing/advert';
+import { getListingReference } from '../functions/src/publishing/listedBoats';
+import { createQueuedFields } from '../functions/src/publishing/publishBoat';
+import type { Boat } from '../src/domain/boat';
+import type { Listing } from '../src/domain/listing';
+import { mediaAdapters } from './functions/mediaAdapters';
+
+/** Returns the listing of a boat that was published and delivered when it was created. */
+export function createSyncedListing(boat: Boat, channelId: string): Listing {
+  const advert = createAdvert(boat, mediaAdapters.mediaBucket);
+  return {
+    ...createQueuedFields(advert),
+    id: getListingReference(channelId, advert.id).id,
+    workgroupId: boat.workgroupId,
+    boatId: boat.id,
+    channel: channelId,
+    externalId: advert.id,
+    state: 'synced',
+    publishedAt: boat.createdAt,
+    syncedAt: boat.createdAt,
+  };
+}

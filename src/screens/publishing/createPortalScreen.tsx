@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, LoadState, Screen, StackHeader } from '../../components/ui';
+import type { Portal } from '../../domain/channel';
+import { usePortals } from '../../hooks/usePublishing';
+
+/** Returns a screen that renders `Content` while the portal in its route exists. */
+export function createPortalScreen(Content: ComponentType<{ portal: Portal }>) {
+  return function PortalScreen({ route }: { route: { params: { channelId: string } } }) {
+    const { t } = useTranslation();
+    const portals = usePortals();
+    const portal =
+      portals.status === 'loaded' && portals.data.find(({ id }) => id === route.params.channelId);
+    if (portal) return <Content portal={portal} />;
+    return (
+      <Screen>
+        <StackHeader />
+        {portals.status === 'loaded' ? (
+          <EmptyState
+            icon="globe-outline"
+            title={t('common.missingTitle')}
+            message={t('common.missingMessage')}
+          />
+        ) : (
+          <LoadState status={portals.status} onRetry={portals.reload} />
+        )}
+      </Screen>
+    );
+  };
+}
