@@ -4,6 +4,7 @@ import { connectPortal } from '../../functions/src/publishing/managePortals';
 import { fetchDocuments, queryWorkgroup } from '../../functions/src/shared/records';
 import { storeApiKey } from '../../functions/src/website/apiKeys';
 import { getInterestReference } from '../../functions/src/website/websiteEvents';
+import { activitySchema } from '../../src/domain/activity';
 import { boatSchema } from '../../src/domain/boat';
 import { getWebsiteChannel, type PortalInput } from '../../src/domain/channel';
 import { createSyncedListing } from '../createSyncedListing';
@@ -64,13 +65,17 @@ export async function seedPublishing(): Promise<void> {
         syncedAt: null,
       })),
   ]);
+  const enquiries = await fetchDocuments(
+    activitySchema,
+    queryWorkgroup('activities', workgroupId).where('type', '==', 'enquiry'),
+  );
   await Promise.all(
     boats.map(({ id: boatId }, index) =>
       getInterestReference(workgroupId, boatId).set({
         workgroupId,
         boatId,
         visitCount: 24 + ((index * 53) % 190),
-        enquiryCount: index % 4,
+        enquiryCount: enquiries.filter(enquiry => enquiry.boatId === boatId).length,
       }),
     ),
   );
