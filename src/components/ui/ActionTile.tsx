@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Action } from '../../hooks/useAction';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ interface ActionTileProps {
   disabled?: boolean;
 }
 
-/** An icon over a label. Put several in an `<Inline wrap>`; each grows from its label's width. */
+/** An icon over a label. Put several in an `<Inline>`; each grows from its label's width. */
 export function ActionTile({ icon, ...props }: ActionTileProps) {
   const { colors } = useTheme();
   return (
@@ -22,7 +22,7 @@ export function ActionTile({ icon, ...props }: ActionTileProps) {
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <Icon name={icon} size={22} color="primary" />
-      <Text variant="captionStrong" numberOfLines={1}>
+      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
         {props.label}
       </Text>
     </Touchable>
@@ -32,7 +32,8 @@ export function ActionTile({ icon, ...props }: ActionTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 48,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

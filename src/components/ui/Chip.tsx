@@ -50,8 +50,15 @@ export function ChipBar(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
-  chip: { minHeight: 36, paddingHorizontal: 14, borderRadius: radius.pill, borderWidth: 1 },
+  chip: {
+    minHeight: 36,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
   label: { flexShrink: 1 },
-  bar: { flexGrow: 0, flexShrink: 0 },
+  bar: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
   barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

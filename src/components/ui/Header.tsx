@@ -59,5 +59,5 @@ export function StackHeader({ title, children, onBack }: HeaderProps & { onBack?
 
 const styles = StyleSheet.create({
   tabHeader: { minHeight: 68, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  stackHeader: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  stackHeader: { minHeight: 60, paddingLeft: spacing.xs, paddingRight: spacing.md },
 });

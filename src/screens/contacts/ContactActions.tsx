@@ -51,7 +51,7 @@ export function ContactActions({ contact }: { contact: Contact }) {
   const [loggedActivityId, setLoggedActivityId] = useState<string | null>(null);
   return (
     <>
-      <Inline wrap>
+      <Inline gap="xs">
         <OutreachTile contact={contact} type="call" onLogged={setLoggedActivityId} />
         <OutreachTile contact={contact} type="email" onLogged={setLoggedActivityId} />
         <ContactChatTile contact={contact} />

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BoatImage, BoatThumbnail } from '../../components/boats/BoatImage';
 import { EmptySection } from '../../components/contacts/EmptySection';
 import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { NetworkBadge } from '../../components/marketplace/NetworkBadge';
 import { Banner, ListRow, Panel, Stack, Text, Touchable } from '../../components/ui';
 import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import type { Contact } from '../../domain/contact';
@@ -80,6 +81,9 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
             >
               <Panel isPadded={false} style={styles.card}>
                 <BoatImage url={getCoverUrl(boat)} iconSize={32} style={styles.photo} />
+                <Stack style={styles.badge}>
+                  <NetworkBadge boat={boat} />
+                </Stack>
                 <Stack style={styles.caption}>
                   <Text variant="label" numberOfLines={1}>
                     {getBoatTitle(boat)}
@@ -102,5 +106,6 @@ const styles = StyleSheet.create({
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { width: 156 },
   photo: { height: 92 },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });
