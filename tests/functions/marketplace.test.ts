@@ -1,4 +1,4 @@
-import { doc, getDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { adminFirestore } from '../../dev/adminFirestore';
 import { refreshOffersOfBoat } from '../../functions/src/marketplace/refreshNetworkOffer';
 import { addUpdatedAt } from '../../functions/src/shared/records';

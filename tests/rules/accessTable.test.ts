@@ -8,7 +8,7 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { readFileSync } from 'node:fs';
 import { adminFirestore } from '../../dev/adminFirestore';
 import {

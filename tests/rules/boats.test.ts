@@ -1,4 +1,4 @@
-import { deleteDoc, doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore/lite';
 import { createAdmin, createBoat, createMember, type TestUser } from '../support/factories';
 import { canCreate, canUpdate, connectAs, isAllowed } from '../support/rules';
 

@@ -9,7 +9,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { adminFirestore } from '../../dev/adminFirestore';
 import { createChat, createGroup, sendAs } from '../support/chat';
 import { createAdmin, createMember, createTestId, type TestUser } from '../support/factories';

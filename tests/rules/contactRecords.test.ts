@@ -1,4 +1,4 @@
-import { deleteDoc, doc, getDoc, Timestamp } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, Timestamp } from 'firebase/firestore/lite';
 import {
   createActivity,
   createAdmin,

@@ -1,4 +1,4 @@
-import { where, type QueryConstraint } from 'firebase/firestore';
+import { where, type QueryConstraint } from 'firebase/firestore/lite';
 import { createTestId, getDefaultBoardId, type TestUser } from '../support/factories';
 
 export interface Fixture {

@@ -1,4 +1,4 @@
-import { addDoc, collection, serverTimestamp } from 'firebase/firestore';
+import { addDoc, collection, serverTimestamp } from 'firebase/firestore/lite';
 import { adminFirestore } from '../../dev/adminFirestore';
 import { writeMessages } from '../../dev/writeMessages';
 import { createConversation } from '../../functions/src/chat/createConversation';

@@ -8,7 +8,7 @@ import {
   setLogLevel,
   updateDoc,
   type Firestore,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { HOST, PORTS, PROJECT_ID } from '../../dev/config';
 import { getErrorCode } from '../../src/services/errors';
 import { registerCleanup } from './cleanup';
