@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import type { InitialRoute } from '../createNavigationState';
 import type { ACCOUNTS } from '../seed/accounts';
 
-export type ScreenState = 'empty' | 'loading' | 'error' | 'offline';
+export const SCREEN_STATES = ['empty', 'loading', 'error', 'offline'] as const;
+export type ScreenState = (typeof SCREEN_STATES)[number];
 
 /** One screen or sheet. It is captured light, dark, and in German and Russian at 320 wide. */
 export interface Scenario {

@@ -1,10 +1,12 @@
 import '../emulatorEnvironment';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
 import { runMain } from '../../scripts/runMain';
 import { launchBrowser } from '../browser';
 import { captureScenario, OUTPUT_DIRECTORY, type Variant } from '../screenshots/captureScenario';
-import type { Scenario } from '../screenshots/Scenario';
+import { SCREEN_STATES, type Scenario } from '../screenshots/Scenario';
 import { seedDatabase } from '../seed/seedDatabase';
 import { runWithProductionPreview } from './previewServers';
 
@@ -14,6 +16,7 @@ const VARIANTS: Variant[] = [
   { name: 'ru-320', locale: 'ru' },
   { name: 'dark', isDark: true },
   { name: 'light' },
+  ...SCREEN_STATES.map(state => ({ name: state, state })),
 ];
 
 // Usage: npm run screenshots -- [--attach] [pattern]
@@ -31,24 +34,33 @@ async function importScenarios(fileName: string): Promise<Scenario[]> {
   return scenarios;
 }
 
+/** Takes scenarios from the shared `queue` until it is empty. */
+async function captureQueue(browser: Browser, queue: Scenario[], variant: Variant): Promise<void> {
+  for (let scenario = queue.shift(); scenario; scenario = queue.shift()) {
+    const name = `${scenario.name}.${variant.name}`;
+    try {
+      await captureScenario(browser, scenario, variant);
+      console.log(`${OUTPUT_DIRECTORY}/${name}.png`);
+    } catch (error) {
+      console.error(`${name} failed: ${String(error)}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
 async function captureAll(): Promise<void> {
   const scenarios = (
     await Promise.all(readdirSync('dev/screenshots/scenarios').map(importScenarios))
   ).flat();
   const browser = await launchBrowser();
-  for (const scenario of scenarios) {
-    const stateVariants = (scenario.states ?? []).map(state => ({ name: state, state }));
-    for (const variant of [...VARIANTS, ...stateVariants]) {
-      const name = `${scenario.name}.${variant.name}`;
-      if (!namePattern.test(name)) continue;
-      try {
-        await captureScenario(browser, scenario, variant);
-        console.log(`${OUTPUT_DIRECTORY}/${name}.png`);
-      } catch (error) {
-        console.error(`${name} failed: ${String(error)}`);
-        process.exitCode = 1;
-      }
-    }
+  // A variant sets the accounts' language, so only captures of one variant run concurrently.
+  for (const variant of VARIANTS) {
+    const queue = scenarios
+      .filter(({ states }) => !variant.state || states?.includes(variant.state))
+      .filter(({ name }) => namePattern.test(`${name}.${variant.name}`));
+    await Promise.all(
+      Array.from({ length: availableParallelism() }, () => captureQueue(browser, queue, variant)),
+    );
   }
   await browser.close();
 }
