@@ -6,22 +6,29 @@ import { defineConfig, type Plugin } from 'vite';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 /** Compiles worklets as Metro does for the phone; without it, animated styles never update. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'post',
-  async transform(code, filename) {
-    const hasWorklets = filename.includes('node_modules')
-      ? filename.includes('react-native-sortables/dist')
-      : /react-native-(reanimated|gesture-handler)/.test(code);
-    if (!hasWorklets) return null;
-    const result = await transformAsync(code, {
-      filename,
-      configFile: false,
-      plugins: ['react-native-worklets/plugin'],
-    });
-    return result?.code;
-  },
-};
+function createWorkletsPlugin(hasWorklets: (filename: string, code: string) => boolean): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'post',
+    async transform(code, filename) {
+      if (!hasWorklets(filename, code)) return null;
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return result?.code;
+    },
+  };
+}
+
+const appWorklets = createWorkletsPlugin(
+  (filename, code) =>
+    !filename.includes('node_modules') && /react-native-(reanimated|gesture-handler)/.test(code),
+);
+const libraryWorklets = createWorkletsPlugin(filename =>
+  filename.includes('react-native-sortables/dist'),
+);
 
 export default defineConfig(({ mode }) => {
   const define = {
@@ -32,12 +39,12 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     logLevel: 'error',
-    plugins: [react(), workletsPlugin],
+    plugins: [react(), appWorklets, libraryWorklets],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       rolldownOptions: {
-        plugins: [workletsPlugin],
+        plugins: [libraryWorklets],
         resolve: { extensions },
         transform: { define },
       },

@@ -11,6 +11,7 @@ import {
   printWorkgroups,
 } from './accountCommands';
 import { connectToProject } from './connectToProject';
+import { loadEncyclopaedia } from './loadEncyclopaedia';
 
 program
   .name('npm run operator --')
@@ -75,6 +76,11 @@ program
   .command('list-users <workgroupId>')
   .description("list a workgroup's users")
   .action(printUsers);
+
+program
+  .command('load-encyclopaedia <file>')
+  .description('add or replace encyclopaedia entries from a CSV file')
+  .action(loadEncyclopaedia);
 
 runMain(async () => {
   await program.parseAsync();

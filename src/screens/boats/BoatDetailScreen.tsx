@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BoatDetailLayout } from '../../components/boats/BoatDetailLayout';
 import { BOAT_STATUS_STYLES, BoatStatusBadge } from '../../components/boats/BoatStatusBadge';
 import { ReassignSheet } from '../../components/members/ReassignSheet';
+import { SendBrochureButton } from '../../components/quotes/SendBrochureButton';
 import { SyncBadge } from '../../components/sync/SyncBadge';
-import { ActionSheet, Button, Touchable } from '../../components/ui';
+import { ActionSheet, Touchable } from '../../components/ui';
 import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { boatStatusSchema, getBoatTitle, type Boat } from '../../domain/boat';
@@ -73,13 +74,7 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
             </Touchable>
           </>
         }
-        footerAction={
-          <Button
-            icon="add"
-            label={t('deals.newDeal')}
-            onPress={() => navigation.navigate('CardEditor', { boatId })}
-          />
-        }
+        footerAction={<SendBrochureButton boat={boat} />}
       >
         <BoatOverview boat={boat} />
       </BoatDetailLayout>

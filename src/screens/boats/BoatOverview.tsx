@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PreviewSection } from '../../components/contacts/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
-import { IconAvatar, ListRow, RowGroup } from '../../components/ui';
+import { BoatInterestRow } from '../../components/publishing/BoatInterestRow';
+import { PublishingRow } from '../../components/publishing/PublishingRow';
+import { Button, IconAvatar, ListRow, RowGroup } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { MAX_PHOTO_COUNT, type Boat } from '../../domain/boat';
 import { useBoatPhotos } from '../../hooks/useBoatPhotos';
@@ -60,6 +62,8 @@ export function BoatOverview({ boat }: { boat: Boat }) {
           hasChevron
           onPress={() => navigation.navigate('BoatBuyers', { boatId: boat.id })}
         />
+        {isOwnBoat && <PublishingRow boat={boat} />}
+        {isOwnBoat && <BoatInterestRow boat={boat} />}
         {isOwnBoat && <PhotosRow boat={boat} />}
         {isOwnBoat && <BoatSharingRow boat={boat} />}
         {owners.map(owner => (
@@ -79,6 +83,12 @@ export function BoatOverview({ boat }: { boat: Boat }) {
           renderRow={card => <DealRow card={card} />}
         />
       )}
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('deals.newDeal')}
+        onPress={() => navigation.navigate('CardEditor', { boatId: boat.id })}
+      />
       {interestedContacts.length > 0 && (
         <PreviewSection
           title={t('boats.interestedContacts')}

@@ -4,6 +4,7 @@ import { BoatDetailLayout } from '../../components/boats/BoatDetailLayout';
 import { BoatStatusBadge } from '../../components/boats/BoatStatusBadge';
 import { ListerPanel } from '../../components/marketplace/ListerPanel';
 import { NetworkBadge } from '../../components/marketplace/NetworkBadge';
+import { SendBrochureButton } from '../../components/quotes/SendBrochureButton';
 import { Button } from '../../components/ui';
 import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
@@ -41,11 +42,7 @@ export function NetworkBoatDetail({ boat }: { boat: Boat }) {
       }
       footerAction={
         isOffered ? (
-          <Button
-            icon="add"
-            label={t('deals.newDeal')}
-            onPress={() => navigation.navigate('CardEditor', { boatId: boat.id })}
-          />
+          <SendBrochureButton boat={boat} />
         ) : (
           <Button icon="add" label={t('marketplace.offer')} onPress={startOffering} />
         )

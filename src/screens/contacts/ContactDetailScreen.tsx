@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PreviewSection } from '../../components/contacts/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { ReassignButton } from '../../components/members/ReassignButton';
+import { ContactQuotesSection } from '../../components/quotes/ContactQuotesSection';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RowGroupItem, Screen, ScreenList, Stack, StackHeader, Text } from '../../components/ui';
@@ -61,6 +62,7 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
                 renderRow={card => <DealRow card={card} />}
               />
             )}
+            <ContactQuotesSection contact={contact} />
             <LinkedBoatsSection contact={contact} />
             <Text variant="section" role="heading">
               {t('contacts.timeline')}

@@ -23,6 +23,26 @@ export function AdminSection() {
           title={t('deals.boards')}
           onPress={() => navigation.navigate('BoardList')}
         />
+        <NavigationRow
+          icon="pricetags-outline"
+          title={t('quotes.priceLists')}
+          onPress={() => navigation.navigate('PriceLists')}
+        />
+        <NavigationRow
+          icon="globe-outline"
+          title={t('publishing.portals')}
+          onPress={() => navigation.navigate('PortalList')}
+        />
+        <NavigationRow
+          icon="key-outline"
+          title={t('publishing.apiKeys')}
+          onPress={() => navigation.navigate('ApiKeyList')}
+        />
+        <NavigationRow
+          icon="share-outline"
+          title={t('imports.exportTitle')}
+          onPress={() => navigation.navigate('Export')}
+        />
       </RowGroup>
     </Section>
   );
