@@ -118,6 +118,11 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('imports.finishedTitle')).waitFor();
     },
   },
-  { name: 'export', route: { name: 'Export' }, states: ['empty', 'offline'] },
+  {
+    name: 'export',
+    route: { name: 'Export' },
+    states: ['empty'],
+    prepare: page => page.getByText(/^\d+$/).filter({ visible: true }).nth(1).waitFor(),
+  },
   { name: 'export-member', route: { name: 'Export' }, account: 'member' },
 ];

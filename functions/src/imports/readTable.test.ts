@@ -150,6 +150,7 @@ describe('proposed mapping', () => {
     ['E-mail Display Name', 'Anna (anna@example.com)'],
     ['Email Domain', 'example.com'],
     ['Last phone call', '2026-03-01 10:15'],
+    ['Indirizzo ufficio', 'Via Roma 120 16033 Lavagna'],
     ['Record ID', '1051'],
     ['workgroupId', 'other'],
   ])('leaves out the contact column "%s"', (header, value) => {

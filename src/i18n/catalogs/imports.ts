@@ -790,7 +790,7 @@ export const imports = {
     fr: 'Partager les lignes en erreur',
     de: 'Fehlerzeilen teilen',
     es: 'Compartir filas con error',
-    ru: 'Отправить строки с ошибками',
+    ru: 'Выгрузить ошибки',
     nl: 'Foute rijen delen',
   },
   'cause.missingName': {

@@ -28,7 +28,8 @@ export function listSamples({ rows }: Table, columnIndex: number, sampleCount: n
 }
 
 function resemblesPhone(text: string): boolean {
-  return hasPhoneLength(text) && !parseDate(text, 'dayFirst') && !parseDate(text, 'monthFirst');
+  if (!hasPhoneLength(text) || /\p{L}{5}/u.test(text)) return false;
+  return !parseDate(text, 'dayFirst') && !parseDate(text, 'monthFirst');
 }
 
 /** Checks the header's field against the column's values, where the header alone can mislead. */
