@@ -5,6 +5,7 @@ import { createBoatWithPhotos } from '../support/boatPhotos';
 import { createGroup, fetchMessages } from '../support/chat';
 import {
   createAdmin,
+  createBoat,
   createContact,
   createMember,
   fetchServerRecords,
@@ -204,6 +205,16 @@ describe('saved quotes', () => {
     expect(screen.queryByText('Levante 28 Open')).toBeNull();
   });
 
+  it('lists a quote on its contact', async () => {
+    await openQuote();
+
+    await pressButton('Marco Rossi, Client');
+
+    expect(
+      await screen.findByRole('button', { name: /^Levante 28 Open, 15 Mar/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('marks a sent quote as accepted', async () => {
     const { user } = await openQuote({ status: 'sent' });
 
@@ -294,6 +305,20 @@ describe('sending', () => {
 
     expect(await screen.findByText(/^Only the colleague who manages/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
+  it('shares a boat’s spec sheet in the chosen language', async () => {
+    const user = await createAdmin();
+    const { id: boatId } = await createBoat(user);
+    const device = await renderApp(user, { name: 'BoatDetail', params: { boatId } });
+
+    await pressButton('Send brochure');
+    await pressButton(/^Spec sheet/);
+    await pressButton('Français');
+    await pressButton('Create PDF');
+    await pressButton('Share');
+
+    expect(await readSharedPdf(device)).toContain('Prestige 420 250 000 € 12 m LONGUEUR');
   });
 
   it('reports a photo that a brochure omits', async () => {

@@ -2,6 +2,7 @@ import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces
 import { COLORS, CONTENT_WIDTH } from './theme';
 
 const LONG_TITLE_LENGTH = 36;
+const MAX_TITLE_LENGTH = 100;
 
 /** A hairline below each row, and a stronger line below the header. */
 export const RULED_TABLE_LAYOUT: CustomTableLayout = {
@@ -37,7 +38,11 @@ export function createHeading(text: string): ContentText {
 export function createTitle(heading: string, title: string): Content {
   return [
     createHeading(heading),
-    { text: title, font: 'Display', fontSize: title.length > LONG_TITLE_LENGTH ? 20 : 32 },
+    {
+      text: truncateText(title, MAX_TITLE_LENGTH),
+      font: 'Display',
+      fontSize: title.length > LONG_TITLE_LENGTH ? 20 : 32,
+    },
   ];
 }
 

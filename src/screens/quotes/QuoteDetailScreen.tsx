@@ -39,7 +39,7 @@ export function QuoteDetailScreen({ route, navigation }: ScreenProps<'QuoteDetai
       <StackHeader title={t('quotes.quote')}>
         {quote.ownerUserId === userId && quote.status === 'draft' && (
           <IconButton
-            icon="pencil-outline"
+            icon="pencil"
             label={t('quotes.editQuote')}
             onPress={() => navigation.navigate('QuoteEditor', { quoteId })}
           />

@@ -111,7 +111,7 @@ export function PriceListDetailScreen({ route, navigation }: ScreenProps<'PriceL
         {isAdmin && (
           <>
             <IconButton
-              icon="pencil-outline"
+              icon="pencil"
               label={t('quotes.editPriceList')}
               onPress={() => navigation.navigate('PriceListEditor', { priceListId })}
             />
