@@ -1,34 +1,25 @@
 import { getModelTitle, type PriceList, type PriceListInput } from '../domain/priceList';
+import { createRecord, deleteRecord, updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
-import { diffFields } from './sync/diffFields';
 
 /** Saves a list with no optionals, and returns its id. */
-export async function createPriceList(
-  { sync }: Session,
+export function createPriceList(
+  session: Session,
   input: Omit<PriceListInput, 'optionals'>,
 ): Promise<string> {
-  const id = sync.createId();
   const fields = { ...input, currency: 'EUR', optionals: [], createdAt: Date.now() };
-  await sync.enqueueMutation(getModelTitle(input), [
-    { kind: 'create', collection: 'priceLists', id, fields },
-  ]);
-  return id;
+  return createRecord(session, 'priceLists', getModelTitle(input), fields);
 }
 
 /** `priceList` is the version that `input` was derived from. */
 export function updatePriceList(
-  { sync }: Session,
+  session: Session,
   priceList: PriceList,
   input: Partial<PriceListInput>,
 ): Promise<void> {
-  const changes = diffFields(priceList, input);
-  return sync.enqueueMutation(getModelTitle(priceList), [
-    { kind: 'update', collection: 'priceLists', id: priceList.id, changes },
-  ]);
+  return updateRecord(session, 'priceLists', getModelTitle(priceList), priceList, input);
 }
 
-export function deletePriceList({ sync }: Session, priceList: PriceList): Promise<void> {
-  return sync.enqueueMutation(getModelTitle(priceList), [
-    { kind: 'delete', collection: 'priceLists', id: priceList.id },
-  ]);
+export function deletePriceList(session: Session, priceList: PriceList): Promise<void> {
+  return deleteRecord(session, 'priceLists', getModelTitle(priceList), priceList.id);
 }

@@ -3,6 +3,7 @@ import { getModelTitle } from '../domain/priceList';
 import type { Quote, QuoteInput } from '../domain/quote';
 import { calculateQuoteTotals } from '../domain/quoteTotals';
 import { createActivityWrite } from './activityWrites';
+import { createRecord, deleteRecord, updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
 import { diffFields } from './sync/diffFields';
 import type { Write } from './sync/mutation';
@@ -16,30 +17,19 @@ function toQuoteFields(input: QuoteInput) {
   };
 }
 
-function createUpdateWrite(quote: Quote, fields: Partial<Quote>): Write {
-  return { kind: 'update', collection: 'quotes', id: quote.id, changes: diffFields(quote, fields) };
-}
-
 /** Saves a draft of the current user, and returns its id. */
-export async function createQuote(session: Session, input: QuoteInput): Promise<string> {
-  const id = session.sync.createId();
-  const fields = {
+export function createQuote(session: Session, input: QuoteInput): Promise<string> {
+  return createRecord(session, 'quotes', getModelTitle(input), {
     ...toQuoteFields(input),
     status: 'draft',
     ownerUserId: session.userId,
     createdAt: Date.now(),
-  };
-  await session.sync.enqueueMutation(getModelTitle(input), [
-    { kind: 'create', collection: 'quotes', id, fields },
-  ]);
-  return id;
+  });
 }
 
 /** `quote` is the version that the user started editing. */
 export function updateQuote(session: Session, quote: Quote, input: QuoteInput): Promise<void> {
-  return session.sync.enqueueMutation(getModelTitle(input), [
-    createUpdateWrite(quote, toQuoteFields(input)),
-  ]);
+  return updateRecord(session, 'quotes', getModelTitle(input), quote, toQuoteFields(input));
 }
 
 /** Changes the fields that stay writable after a quote was sent. */
@@ -48,7 +38,7 @@ export function updateQuoteState(
   quote: Quote,
   state: Partial<Pick<Quote, 'status' | 'ownerUserId'>>,
 ): Promise<void> {
-  return session.sync.enqueueMutation(getModelTitle(quote), [createUpdateWrite(quote, state)]);
+  return updateRecord(session, 'quotes', getModelTitle(quote), quote, state);
 }
 
 /** Marks a draft as sent, and logs `quote_sent` unless the contact was deleted. */
@@ -56,14 +46,15 @@ export async function recordQuoteSent(session: Session, quote: Quote): Promise<v
   const { id: quoteId, contactId } = quote;
   const text = getModelTitle(quote);
   const writes: Write[] = [];
-  if (quote.status === 'draft') writes.push(createUpdateWrite(quote, { status: 'sent' }));
+  if (quote.status === 'draft') {
+    const changes = diffFields(quote, { status: 'sent' });
+    writes.push({ kind: 'update', collection: 'quotes', id: quoteId, changes });
+  }
   if (session.sync.store.getRecords('contacts').has(contactId))
     writes.push(createActivityWrite(session, { type: 'quote_sent', contactId, quoteId, text }));
   if (writes.length > 0) await session.sync.enqueueMutation(text, writes);
 }
 
 export function deleteQuote(session: Session, quote: Quote): Promise<void> {
-  return session.sync.enqueueMutation(getModelTitle(quote), [
-    { kind: 'delete', collection: 'quotes', id: quote.id },
-  ]);
+  return deleteRecord(session, 'quotes', getModelTitle(quote), quote.id);
 }

@@ -1,4 +1,4 @@
-import { deleteDoc, doc, getDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc } from 'firebase/firestore/lite';
 import { createAdmin, createMember, type TestUser } from '../support/factories';
 import { createPriceList, createQuote, PRICE_LIST_FIELDS, QUOTE_FIELDS } from '../support/quotes';
 import { canCreate, canUpdate, connectAs, isAllowed } from '../support/rules';
