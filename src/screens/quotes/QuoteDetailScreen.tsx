@@ -33,11 +33,13 @@ export function QuoteDetailScreen({ route, navigation }: ScreenProps<'QuoteDetai
   const quote = useRecord('quotes', quoteId);
   if (!quote) return <MissingRecordScreen collection="quotes" />;
 
+  const isOwner = quote.ownerUserId === userId;
   const lines = listQuoteLines(quote, t);
   return (
     <Screen>
-      <StackHeader title={t('quotes.quote')}>
-        {quote.ownerUserId === userId && quote.status === 'draft' && (
+      {/* On a narrow screen, the reassign button leaves no room for a title. */}
+      <StackHeader title={isOwner && t('quotes.quote')}>
+        {isOwner && quote.status === 'draft' && (
           <IconButton
             icon="pencil"
             label={t('quotes.editQuote')}
