@@ -1,4 +1,4 @@
-import { deleteDoc, doc, getDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc } from 'firebase/firestore/lite';
 import { createAdmin, createMember, createRecord, type TestUser } from '../support/factories';
 import { canCreate, canUpdate, connectAs, isAllowed } from '../support/rules';
 
