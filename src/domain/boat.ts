@@ -28,7 +28,7 @@ export type BoatType = z.infer<typeof boatTypeSchema>;
 export type BoatStatus = z.infer<typeof boatStatusSchema>;
 
 export const photoListSchema = z.array(z.object({ url: z.string(), order: z.number() })).catch([]);
-export type Photo = z.infer<typeof photoListSchema>[number];
+type Photo = z.infer<typeof photoListSchema>[number];
 
 export const boatSchema = workgroupRecordSchema.extend({
   make: storedText,

@@ -1,7 +1,7 @@
 import type { Boat } from './boat';
 import type { ContactBoatLink } from './contactBoatLink';
 
-export interface LinkedBoat {
+interface LinkedBoat {
   boat: Boat;
   kind: ContactBoatLink['kind'];
 }

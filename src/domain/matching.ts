@@ -6,7 +6,7 @@ export type MatchableBoat = Pick<
   Boat,
   'id' | 'status' | 'type' | 'lengthM' | 'priceEur' | 'ownerContactId'
 >;
-export type MatchableContact = Pick<Contact, 'id' | 'habits'>;
+type MatchableContact = Pick<Contact, 'id' | 'habits'>;
 
 /** The `getLinkId` value of every pair with an `owns` link. */
 export type OwnershipIndex = ReadonlySet<string>;
@@ -26,7 +26,7 @@ export function hasMatchCriteria(habits: Habits): boolean {
 }
 
 /** Bounds are inclusive. A missing criterion is ignored; an unknown boat value fails a criterion. */
-export function isMatch(
+function isMatch(
   contact: MatchableContact,
   boat: MatchableBoat,
   ownership: OwnershipIndex,

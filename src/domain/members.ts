@@ -4,7 +4,7 @@ import { documentIdInput } from './fields';
 import { roleSchema } from './user';
 
 const ownedCollectionSchema = z.enum(['contacts', 'cards', 'quotes', 'boats', 'berths']);
-export type OwnedCollection = z.infer<typeof ownedCollectionSchema>;
+type OwnedCollection = z.infer<typeof ownedCollectionSchema>;
 
 /** The field that names the member who owns or lists a record. */
 export const OWNER_FIELDS: Record<OwnedCollection, 'ownerUserId' | 'listerUserId'> = {

@@ -9,4 +9,3 @@ export const tombstoneSchema = workgroupRecordSchema.extend({
   collection: z.string(),
   recordId: z.string(),
 });
-export type Tombstone = z.infer<typeof tombstoneSchema>;

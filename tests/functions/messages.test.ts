@@ -1,4 +1,4 @@
-import { updateDoc } from 'firebase/firestore';
+import { updateDoc } from 'firebase/firestore/lite';
 import { adminFirestore } from '../../dev/adminFirestore';
 import { dequeuePushes } from '../../dev/fakes/pushRelay';
 import { writeMessages } from '../../dev/writeMessages';

@@ -1,7 +1,7 @@
 import { where, type QueryConstraint } from 'firebase/firestore/lite';
 import { createTestId, getDefaultBoardId, type TestUser } from '../support/factories';
 
-export interface Fixture {
+interface Fixture {
   collectionPath: string;
   id: string;
   /** A valid document in the owner's name. */

@@ -1,4 +1,4 @@
-import { deleteApp } from 'firebase/app';
+import { deleteApp, onLog } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
@@ -39,6 +39,15 @@ export async function waitUntilSynced({ sync }: Session): Promise<void> {
   );
 }
 
+const activeDevices = new Set<TestDevice>();
+
+// Under load the emulator can interleave two messages on one gRPC stream. The SDK reads that as a
+// quota error and waits a minute before it reconnects, so the streams are restarted at once.
+onLog(({ message }) => {
+  if (message.includes('Using maximum backoff'))
+    activeDevices.forEach(device => device.restartStreams());
+});
+
 /** One phone, with fake adapters and a real connection to the emulators. */
 export class TestDevice {
   readonly name = randomUUID();
@@ -60,6 +69,7 @@ export class TestDevice {
   sessionManager: SessionManager;
 
   constructor(readonly storage = new MemoryStorage()) {
+    activeDevices.add(this);
     this.adapters = {
       storage: this.storage,
       isOnline: this.isOnline,
@@ -104,7 +114,14 @@ export class TestDevice {
     return state.session;
   }
 
+  restartStreams(): void {
+    if (!this.isOnline.getValue()) return;
+    this.isOnline.setValue(false);
+    this.isOnline.setValue(true);
+  }
+
   async dispose(): Promise<void> {
+    activeDevices.delete(this);
     await this.sessionManager.dispose();
     await deleteApp(this.backend.auth.app);
   }

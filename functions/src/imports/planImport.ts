@@ -44,7 +44,7 @@ export interface PlanEntry extends PreviewEntry {
   rows: CsvRow[];
 }
 
-export interface ImportPlan {
+interface ImportPlan {
   columnMapping: ColumnMapping;
   currencies: string[];
   entries: PlanEntry[];

@@ -6,7 +6,7 @@ import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import type { IconName } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-export interface SheetAction extends ListRowProps {
+interface SheetAction extends ListRowProps {
   icon?: IconName;
   tone?: Tone;
   onPress: Action;

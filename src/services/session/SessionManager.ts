@@ -14,7 +14,7 @@ import { classifySignInError, type SignInError } from './signInError';
 const SIGN_OUT_TASK_TIMEOUT_MS = 5_000;
 const SIGNED_IN_USER_KEY = 'signedInUser';
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; error: SignInError | null }
   | { status: 'signedIn'; session: Session };

@@ -73,6 +73,12 @@ export class CollectionCache {
     this.dirtyShardKeys.add(shardKey);
   }
 
+  replaceRecords(records: WorkgroupRecord[], cursor: number): void {
+    [...this.records.keys()].forEach(id => this.setRecord(id, undefined));
+    records.forEach(record => this.setRecord(record.id, record));
+    this.cursor = cursor;
+  }
+
   /** Writes what changed. Calls are serialized; after a storage error, the next call retries. */
   persist(): Promise<void> {
     this.lastPersist = this.lastPersist.then(() => this.writeChanges());

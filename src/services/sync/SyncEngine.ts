@@ -1,5 +1,6 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { COLLECTION_NAMES } from '../../domain/cachedCollections';
+import { SYNC_RETENTION_MS } from '../../domain/tombstone';
 import { logError } from '../errors';
 import { ObservableValue, type Observable } from '../ObservableValue';
 import type { JsonStorage } from '../storage/JsonStorage';
@@ -10,12 +11,15 @@ import {
   fetchServerTime,
   type SyncContext,
 } from './commitMutation';
+import { loadCollection } from './loadCollection';
 import { LocalStore } from './LocalStore';
 import type { Mutation, Write } from './mutation';
 import { MutationQueue } from './MutationQueue';
 import { subscribeToChanges } from './subscribeToChanges';
 
 const RECONNECT_DELAY_MS = 10_000;
+// serverTimestamp() is request time, not commit time, so the cursor trails the server's clock.
+export const CURSOR_OVERLAP_MS = 5_000;
 
 type ConnectionStatus = 'disconnected' | 'connecting' | 'connected' | 'error';
 
@@ -112,14 +116,25 @@ export class SyncEngine {
     if (!this.isRunning || !this.isOnline.getValue()) return;
     const { connectionId } = this;
     this.connectionStatus.setValue('connecting');
-    fetchServerTime(this.context).then(
-      serverTime => {
-        if (connectionId === this.connectionId) this.subscribeToCollections(serverTime);
-      },
-      (error: unknown) => {
-        if (connectionId === this.connectionId) this.scheduleReconnect(error);
-      },
-    );
+    this.connect(connectionId).catch((error: unknown) => {
+      if (connectionId === this.connectionId) this.scheduleReconnect(error);
+    });
+  }
+
+  private async connect(connectionId: number): Promise<void> {
+    const nextCursor = (await fetchServerTime(this.context)) - CURSOR_OVERLAP_MS;
+    if (connectionId !== this.connectionId) return;
+    for (const name of COLLECTION_NAMES) {
+      const cache = this.store.getCache(name);
+      // The tombstones that an older cache needs have expired.
+      if (cache.cursor !== null && cache.cursor > nextCursor - SYNC_RETENTION_MS) continue;
+      const records = await loadCollection(this.context, name);
+      if (connectionId !== this.connectionId) return;
+      cache.replaceRecords(records, nextCursor);
+      void cache.persist();
+      this.store.invalidate([name]);
+    }
+    this.subscribeToCollections(nextCursor);
   }
 
   private disconnect(): void {
@@ -136,12 +151,12 @@ export class SyncEngine {
     this.connectionCleanups.push(() => clearTimeout(timer));
   }
 
-  private subscribeToCollections(serverTime: number): void {
+  private subscribeToCollections(nextCursor: number): void {
     const unsyncedNames = new Set(COLLECTION_NAMES);
     this.connectionCleanups = COLLECTION_NAMES.map(name =>
       subscribeToChanges(this.context, {
         name,
-        serverTime,
+        nextCursor,
         cache: this.store.getCache(name),
         onChange: () => this.store.invalidate([name]),
         onCaughtUp: () => {

@@ -1,22 +1,19 @@
 import { onSnapshot, type Query, type QueryDocumentSnapshot } from 'firebase/firestore';
 import { CACHED_SCHEMAS, type CollectionName } from '../../domain/cachedCollections';
 import type { WorkgroupRecord } from '../../domain/fields';
-import { SYNC_RETENTION_MS, tombstoneSchema } from '../../domain/tombstone';
+import { tombstoneSchema } from '../../domain/tombstone';
 import { parseDocuments } from '../parseDocuments';
 import type { CollectionCache } from './CollectionCache';
 import type { SyncContext } from './commitMutation';
-import { fetchRecordPage, FULL_LOAD_PAGE_SIZE, queryRecords, queryTombstones } from './syncQueries';
-
-// serverTimestamp() is request time, not commit time, so the cursor trails the server's clock.
-export const CURSOR_OVERLAP_MS = 5_000;
+import { queryRecords, queryTombstones } from './syncQueries';
 
 interface ChangeSubscription {
   name: CollectionName;
   cache: CollectionCache;
-  /** Read from the server before subscribing. */
-  serverTime: number;
+  /** Becomes the cache's cursor once both listeners have caught up. */
+  nextCursor: number;
   onChange: () => void;
-  /** Called once, when the cache holds everything up to `serverTime`. */
+  /** Called once, when the cache holds everything up to `nextCursor`. */
   onCaughtUp: () => void;
   onError: (error: unknown) => void;
 }
@@ -24,12 +21,9 @@ interface ChangeSubscription {
 /** Feeds `cache` with the records and tombstones of one collection that are newer than its cursor. */
 export function subscribeToChanges(
   context: SyncContext,
-  { name, cache, serverTime, onChange, onCaughtUp, onError }: ChangeSubscription,
+  { name, cache, nextCursor, onChange, onCaughtUp, onError }: ChangeSubscription,
 ): () => void {
-  const nextCursor = serverTime - CURSOR_OVERLAP_MS;
   const unsyncedQueries = new Set<Query>();
-  const subscriptions: (() => void)[] = [];
-  let isCancelled = false;
 
   function applyRecords(documents: QueryDocumentSnapshot[]) {
     parseDocuments<WorkgroupRecord>(CACHED_SCHEMAS[name], documents).forEach(record =>
@@ -68,40 +62,10 @@ export function subscribeToChanges(
     );
   }
 
-  function subscribeFrom(cursor: number) {
-    subscriptions.push(
-      subscribeToQuery(queryRecords(context, name, cursor), applyRecords),
-      subscribeToQuery(queryTombstones(context, name, cursor), applyTombstones),
-    );
-  }
-
-  /** Loads in pages, because a listener would keep a second copy of every document in the SDK. */
-  async function loadInFullAndSubscribe() {
-    // A full load has no tombstones, so it drops each cached record that the server does not return.
-    const unconfirmedIds = new Set(cache.records.keys());
-    let documents: QueryDocumentSnapshot[] = [];
-    do {
-      documents = await fetchRecordPage(context, name, documents.at(-1));
-      if (isCancelled) return;
-      applyRecords(documents);
-      documents.forEach(document => unconfirmedIds.delete(document.id));
-    } while (documents.length === FULL_LOAD_PAGE_SIZE);
-
-    unconfirmedIds.forEach(id => cache.setRecord(id, undefined));
-    cache.cursor = nextCursor;
-    onChange();
-    subscribeFrom(nextCursor);
-  }
-
-  if (cache.cursor !== null && cache.cursor > serverTime - SYNC_RETENTION_MS) {
-    subscribeFrom(cache.cursor);
-  } else {
-    loadInFullAndSubscribe().catch((error: unknown) => {
-      if (!isCancelled) onError(error);
-    });
-  }
-  return () => {
-    isCancelled = true;
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+  const cursor = cache.cursor ?? 0;
+  const subscriptions = [
+    subscribeToQuery(queryRecords(context, name, cursor), applyRecords),
+    subscribeToQuery(queryTombstones(context, name, cursor), applyTombstones),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

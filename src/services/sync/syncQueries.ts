@@ -1,21 +1,15 @@
 import {
   collection,
   collectionGroup,
-  getDocsFromServer,
-  limit,
   orderBy,
   query,
-  startAfter,
   Timestamp,
   where,
   type Query,
-  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import { CACHED_ACTIVITY_TYPES } from '../../domain/activity';
 import type { CollectionName } from '../../domain/cachedCollections';
 import type { SyncContext } from './commitMutation';
-
-export const FULL_LOAD_PAGE_SIZE = 2_000;
 
 function filterChanges({ workgroupId }: SyncContext, source: Query, startTime: number): Query {
   return query(
@@ -45,16 +39,4 @@ export function queryTombstones(
     query(collection(context.firestore, 'tombstones'), where('collection', '==', name)),
     startTime,
   );
-}
-
-export async function fetchRecordPage(
-  context: SyncContext,
-  name: CollectionName,
-  previousDocument: QueryDocumentSnapshot | undefined,
-): Promise<QueryDocumentSnapshot[]> {
-  const constraints = previousDocument ? [startAfter(previousDocument)] : [];
-  const snapshot = await getDocsFromServer(
-    query(queryRecords(context, name, 0), ...constraints, limit(FULL_LOAD_PAGE_SIZE)),
-  );
-  return snapshot.docs;
 }

@@ -1,7 +1,7 @@
 import { splitSearchWords } from '../../../../src/domain/searchText';
 
 /** Returns the value that `text` names, whatever its case, accents, spacing and punctuation. */
-export type Vocabulary<Value> = (text: string) => Value | null;
+type Vocabulary<Value> = (text: string) => Value | null;
 
 function createKey(text: string): string {
   return splitSearchWords(text).join('');
