@@ -45,7 +45,11 @@ export const DEFAULT_BOAT_FILTER: BoatFilter = {
 };
 
 /** Bounds are inclusive, and an unknown value fails any bound. */
-function isWithinBounds(value: number | null, min: number | null, max: number | null): boolean {
+export function isWithinBounds(
+  value: number | null,
+  min: number | null = null,
+  max: number | null = null,
+): boolean {
   if (value === null) return min === null && max === null;
   return value >= (min ?? -Infinity) && value <= (max ?? Infinity);
 }

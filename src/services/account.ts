@@ -1,15 +1,13 @@
 import { EmailAuthProvider, reauthenticateWithCredential, updatePassword } from 'firebase/auth';
 import type { User } from '../domain/user';
+import { updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
 import { classifySignInError } from './session/signInError';
-import { diffFields } from './sync/diffFields';
 
 type ProfileFields = Partial<Pick<User, 'name' | 'locale' | 'notificationsEnabled'>>;
 
 export function updateProfile(session: Session, user: User, fields: ProfileFields): Promise<void> {
-  return session.sync.enqueueMutation(user.name, [
-    { kind: 'update', collection: 'users', id: user.id, changes: diffFields(user, fields) },
-  ]);
+  return updateRecord(session, 'users', user.name, user, fields);
 }
 
 /** Returns false when `currentPassword` is wrong. */

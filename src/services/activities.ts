@@ -10,6 +10,7 @@ import type { Locale } from '../domain/locale';
 import { createActivityWrite } from './activityWrites';
 import { callFunction } from './callFunction';
 import { parseDocuments } from './parseDocuments';
+import { deleteRecord } from './recordMutations';
 import type { Session } from './session/Session';
 import { diffFields } from './sync/diffFields';
 
@@ -44,9 +45,7 @@ export function deleteActivity(
   contact: Contact,
   activityId: string,
 ): Promise<void> {
-  return session.sync.enqueueMutation(contact.name, [
-    { kind: 'delete', collection: 'activities', id: activityId },
-  ]);
+  return deleteRecord(session, 'activities', contact.name, activityId);
 }
 
 /** The translation arrives through sync, in the activity's `translations`. */

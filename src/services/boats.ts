@@ -1,6 +1,6 @@
 import { createBoatCopy, getBoatTitle, type Boat, type BoatInput } from '../domain/boat';
+import { createRecord, deleteRecord, updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
-import { diffFields } from './sync/diffFields';
 import type { FieldChange } from './sync/mutation';
 
 function enqueueChanges(session: Session, boat: Boat, changes: FieldChange[]): Promise<void> {
@@ -11,7 +11,6 @@ function enqueueChanges(session: Session, boat: Boat, changes: FieldChange[]): P
 
 /** Returns the new boat's id. */
 export async function createBoat(session: Session, input: BoatInput): Promise<string> {
-  const id = session.sync.createId();
   const fields = {
     ...input,
     photos: [],
@@ -19,10 +18,7 @@ export async function createBoat(session: Session, input: BoatInput): Promise<st
     listerUserId: session.userId,
     createdAt: Date.now(),
   };
-  await session.sync.enqueueMutation(getBoatTitle(input), [
-    { kind: 'create', collection: 'boats', id, fields },
-  ]);
-  return id;
+  return createRecord(session, 'boats', getBoatTitle(input), fields);
 }
 
 /** Returns the copy's id. */
@@ -32,14 +28,12 @@ export function copyBoat(session: Session, boat: Boat): Promise<string> {
 
 /** `boat` is the version that the user started editing. */
 export function updateBoat(session: Session, boat: Boat, fields: Partial<Boat>): Promise<void> {
-  return enqueueChanges(session, boat, diffFields(boat, fields));
+  return updateRecord(session, 'boats', getBoatTitle(boat), boat, fields);
 }
 
 /** Triggers then remove the boat's links and photo files. */
 export function deleteBoat(session: Session, boat: Boat): Promise<void> {
-  return session.sync.enqueueMutation(getBoatTitle(boat), [
-    { kind: 'delete', collection: 'boats', id: boat.id },
-  ]);
+  return deleteRecord(session, 'boats', getBoatTitle(boat), boat.id);
 }
 
 export function appendPhoto(session: Session, boat: Boat, url: string): Promise<void> {

@@ -1,18 +1,15 @@
 import { getBoatTitle, type Boat } from '../domain/boat';
 import type { Contact, ContactInput } from '../domain/contact';
 import { getLinkId, type ContactBoatLink } from '../domain/contactBoatLink';
+import { createRecord, deleteRecord, updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
 import { diffFields } from './sync/diffFields';
 import type { Write } from './sync/mutation';
 
 /** Returns the new contact's id. */
 export async function createContact(session: Session, input: ContactInput): Promise<string> {
-  const id = session.sync.createId();
   const fields = { ...input, ownerUserId: session.userId, createdAt: Date.now() };
-  await session.sync.enqueueMutation(input.name, [
-    { kind: 'create', collection: 'contacts', id, fields },
-  ]);
-  return id;
+  return createRecord(session, 'contacts', input.name, fields);
 }
 
 /** `contact` is the version that the user started editing. */
@@ -21,38 +18,29 @@ export function updateContact(
   contact: Contact,
   fields: Partial<ContactInput & Pick<Contact, 'ownerUserId'>>,
 ): Promise<void> {
-  return session.sync.enqueueMutation(contact.name, [
-    {
-      kind: 'update',
-      collection: 'contacts',
-      id: contact.id,
-      changes: diffFields(contact, fields),
-    },
-  ]);
+  return updateRecord(session, 'contacts', contact.name, contact, fields);
 }
 
 /** The server then removes the contact's links, matches and activities. */
 export function deleteContact(session: Session, contact: Contact): Promise<void> {
-  return session.sync.enqueueMutation(contact.name, [
-    { kind: 'delete', collection: 'contacts', id: contact.id },
-  ]);
+  return deleteRecord(session, 'contacts', contact.name, contact.id);
 }
 
 /** Replaces the kind of an existing link between the two. */
-export function linkBoat(
+export async function linkBoat(
   session: Session,
   contact: Contact,
   boatId: string,
   kind: ContactBoatLink['kind'],
 ): Promise<void> {
-  return session.sync.enqueueMutation(contact.name, [
-    {
-      kind: 'create',
-      collection: 'contactBoatLinks',
-      id: getLinkId(contact.id, boatId),
-      fields: { contactId: contact.id, boatId, kind },
-    },
-  ]);
+  const link = { contactId: contact.id, boatId, kind };
+  await createRecord(
+    session,
+    'contactBoatLinks',
+    contact.name,
+    link,
+    getLinkId(contact.id, boatId),
+  );
 }
 
 /** Also clears the boat's `ownerContactId` if it names the contact. */

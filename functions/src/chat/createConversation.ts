@@ -1,12 +1,12 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { createHash } from 'node:crypto';
 import type { Conversation } from '../../../src/domain/conversation';
 import type { User } from '../../../src/domain/user';
+import { hashValues } from '../shared/tokens';
 import { fetchProfile } from './memberProfiles';
 
 function deriveConversationId(...keyParts: string[]): string {
-  return createHash('sha256').update(JSON.stringify(keyParts)).digest('hex').slice(0, 32);
+  return hashValues(...keyParts).slice(0, 32);
 }
 
 /** Does nothing if the conversation exists. The first of `memberIds` is its creator. */

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { getDuplicateKeys, type ContactIdentity } from '../../../src/domain/duplicates';
 import {
   getRecordTitle,
@@ -11,6 +10,7 @@ import {
 import type { ColumnMapping, RecordType } from '../../../src/domain/importFields';
 import type { User } from '../../../src/domain/user';
 import { createI18n } from '../../../src/i18n/createI18n';
+import { hashValues } from '../shared/tokens';
 import type { CsvRow } from './csv';
 import { proposeMapping } from './headers/proposeMapping';
 import type { Table } from './readTable';
@@ -68,10 +68,7 @@ function readRecords(
 /** Depends on the cells alone, so a row has one id whatever the mapping, rates and column order. */
 function createRecordId(workgroupId: string, recordType: RecordType, rows: CsvRow[]): string {
   const content = rows.map(row => row.cells.filter(Boolean).sort());
-  return createHash('sha256')
-    .update(JSON.stringify([workgroupId, recordType, content]))
-    .digest('hex')
-    .slice(0, 24);
+  return hashValues(workgroupId, recordType, content).slice(0, 24);
 }
 
 /** Returns a function that gives the cause for skipping a record, and remembers those it accepts. */

@@ -3,7 +3,7 @@ import { LOCALES } from '../../../src/domain/locale';
 import { isMediaUrl } from '../../../src/domain/media';
 import type { MediaBucket } from '../media/MediaBucket';
 import { cleanText } from './formats/xml';
-import { hashValues } from './tokens';
+import { hashValues } from '../shared/tokens';
 
 /** Stable, short enough for every format, and reveals no internal id. */
 export function getExternalId(workgroupId: string, boatId: string): string {

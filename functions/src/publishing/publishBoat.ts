@@ -10,7 +10,7 @@ import { requireRecord } from '../shared/records';
 import { canStayListed, createAdvert, getExternalId, type Advert } from './advert';
 import { getChannelReference, requirePortal } from './channelDocuments';
 import { getListingReference } from './listedBoats';
-import { hashValues } from './tokens';
+import { hashValues } from '../shared/tokens';
 
 /** `advertHash` identifies the queued version, so a repeated trigger does not queue it again. */
 export function createQueuedFields(advert: Advert) {

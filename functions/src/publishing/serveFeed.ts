@@ -4,7 +4,7 @@ import type { MediaBucket } from '../media/MediaBucket';
 import { fetchDocuments } from '../shared/records';
 import { getChannelReference } from './channelDocuments';
 import { fetchFeedContent, renderPortalFeed } from './portalFeed';
-import { generateToken } from './tokens';
+import { generateToken } from '../shared/tokens';
 
 const FEED_PATH_PATTERN = /^\/([0-9a-f]{48})\.xml$/;
 

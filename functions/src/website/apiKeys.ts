@@ -2,7 +2,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { CreatedApiKey } from '../../../src/domain/apiKey';
 import type { PublishingAdapters } from '../publishing/PublishingContext';
-import { generateToken, hashValues } from '../publishing/tokens';
+import { generateToken, hashValues } from '../shared/tokens';
 import { parseDocument, queryWorkgroup } from '../shared/records';
 
 const PREFIX_LENGTH = 10;

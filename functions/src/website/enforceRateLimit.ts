@@ -1,5 +1,5 @@
 import type { Request } from 'firebase-functions/https';
-import { hashValues } from '../publishing/tokens';
+import { hashValues } from '../shared/tokens';
 import { consumeRateLimit } from '../shared/consumeRateLimit';
 import { ApiError } from './ApiError';
 

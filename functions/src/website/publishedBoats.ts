@@ -1,4 +1,5 @@
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import { isWithinBounds } from '../../../src/domain/boatFilter';
 import { getWebsiteChannel } from '../../../src/domain/channel';
 import type { PublicBoatPage } from '../../../src/domain/publicBoat';
 import { splitSearchWords } from '../../../src/domain/searchText';
@@ -17,11 +18,6 @@ import type { BoatQuery } from './requestSchemas';
 const SCAN_BATCH_SIZE = 100;
 
 /** An unknown value fails every bound, so a price filter cannot reveal a price on request. */
-function isWithinBounds(value: number | null, minimum?: number, maximum?: number): boolean {
-  if (minimum === undefined && maximum === undefined) return true;
-  return value !== null && value >= (minimum ?? 0) && value <= (maximum ?? Infinity);
-}
-
 function matchesQuery(advert: Advert, query: BoatQuery): boolean {
   const searchText = splitSearchWords(
     `${advert.make} ${advert.model} ${advert.location.town}`,

@@ -4,15 +4,15 @@ import { DAY_MS } from '../../../src/domain/calendarDate';
 import { EMPTY_CONTACT_INPUT, type Contact, type ContactInput } from '../../../src/domain/contact';
 import { getLinkId } from '../../../src/domain/contactBoatLink';
 import type { Listing } from '../../../src/domain/listing';
-import { isActiveAdmin, userSchema } from '../../../src/domain/user';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { joinDetails } from '../../../src/i18n/joinDetails';
 import { findDuplicateContact } from '../contacts/findDuplicateContact';
 import { findOrCreateContact } from '../contacts/findOrCreateContact';
+import { findResponsibleUser } from '../members/findResponsibleUser';
 import type { ListedBoat } from '../publishing/listedBoats';
 import type { PushSender } from '../push/PushSender';
 import { sendPushToUser } from '../push/sendPushToUser';
-import { addUpdatedAt, fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
+import { addUpdatedAt } from '../shared/records';
 import { ApiError } from './ApiError';
 import type { Enquiry } from './requestSchemas';
 import {
@@ -29,18 +29,6 @@ interface Lead {
   ownerUserId: string;
   enquiry: Enquiry;
   listing: Listing | undefined;
-}
-
-async function findLeadOwnerId(workgroupId: string, listerUserId: string | null): Promise<string> {
-  const lister = await findRecord('users', workgroupId, listerUserId);
-  if (lister?.active) return lister.id;
-  const admins = await fetchDocuments(
-    userSchema,
-    queryWorkgroup('users', workgroupId).where('role', '==', 'admin'),
-  );
-  const admin = admins.find(isActiveAdmin);
-  if (!admin) throw new ApiError(503, 'The account has no active admin to receive the enquiry');
-  return admin.id;
 }
 
 function getLinkReference(contactId: string, boatId: string) {
@@ -101,7 +89,9 @@ export async function recordEnquiry(
   enquiry: Enquiry,
   boat: ListedBoat | null,
 ): Promise<void> {
-  const ownerUserId = await findLeadOwnerId(workgroupId, boat?.listerUserId ?? null);
+  const ownerUserId = (await findResponsibleUser(workgroupId, boat?.listerUserId ?? null))?.id;
+  if (!ownerUserId)
+    throw new ApiError(503, 'The account has no active admin to receive the enquiry');
   const contact = await runOncePerRequest(
     { workgroupId, type: 'enquiry', requestId: enquiry.requestId },
     transaction =>

@@ -2,7 +2,7 @@ import { FieldValue, getFirestore, Timestamp, type Transaction } from 'firebase-
 import type { Activity } from '../../../src/domain/activity';
 import { DAY_MS } from '../../../src/domain/calendarDate';
 import type { BoatInterest, Listing } from '../../../src/domain/listing';
-import { hashValues } from '../publishing/tokens';
+import { hashValues } from '../shared/tokens';
 import { addUpdatedAt } from '../shared/records';
 
 const RECEIPT_RETENTION_MS = 7 * DAY_MS;

@@ -6,8 +6,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import { BoatThumbnail } from '../boats/BoatImage';
-import { EmptySection } from '../contacts/EmptySection';
-import { PreviewSection } from '../contacts/PreviewSection';
+import { EmptySection } from '../sections/EmptySection';
+import { PreviewSection } from '../sections/PreviewSection';
 import { ListRow } from '../ui';
 
 export function FittingBoatsSection({ berth }: { berth: Berth }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Contact } from '../../domain/contact';
 import { sortQuotes } from '../../domain/quote';
 import { useRecords } from '../../hooks/useRecords';
-import { PreviewSection } from '../contacts/PreviewSection';
+import { PreviewSection } from '../sections/PreviewSection';
 import { Button } from '../ui';
 import { QuoteRow } from './QuoteRow';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Action } from '../../hooks/useAction';
 import { useTheme } from '../../theme/ThemeContext';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 1,
     borderWidth: 1,
     borderRadius: radius.md,
   },

@@ -216,8 +216,8 @@ export const today = {
     it: 'Preventivi',
     fr: 'Devis',
     de: 'Angebote',
-    es: 'Ofertas',
-    ru: 'Расчёты',
+    es: 'Presupuestos',
+    ru: 'Предложения',
     nl: 'Offertes',
   },
   'shortcut.marketplace': {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { BoatInterestRow } from '../../components/publishing/BoatInterestRow';
 import { PublishingRow } from '../../components/publishing/PublishingRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { ReassignButton } from '../../components/members/ReassignButton';
 import { ContactQuotesSection } from '../../components/quotes/ContactQuotesSection';

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatThumbnail } from '../../components/boats/BoatImage';
 import { BoatPickerSheet } from '../../components/boats/BoatPicker';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { ActionSheet, Button, IconButton, Inline, ListRow } from '../../components/ui';
 import { useConfirmation } from '../../context/FeedbackContext';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptySection } from '../../components/contacts/EmptySection';
+import { EmptySection } from '../../components/sections/EmptySection';
 import { Button, SectionLoadState, Skeleton, Stack, Text } from '../../components/ui';
 import { spacing } from '../../theme/tokens';
 import type { Timeline } from './useTimeline';

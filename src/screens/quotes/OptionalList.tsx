@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptySection } from '../../components/contacts/EmptySection';
+import { EmptySection } from '../../components/sections/EmptySection';
 import { Inline, RowGroupItem, ScreenList, SearchField, Stack, Text } from '../../components/ui';
 import { searchOptionals, type Optional } from '../../domain/priceList';
 import { spacing } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatField } from '../../components/boats/BoatPicker';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import {
   CheckboxField,
   EmailField,

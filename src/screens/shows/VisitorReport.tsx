@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptySection } from '../../components/contacts/EmptySection';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { EmptySection } from '../../components/sections/EmptySection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import { FigureTile, Inline, ProgressBar, Stack, Text } from '../../components/ui';
 import { getBoatTitle } from '../../domain/boat';
 import { toCalendarDate } from '../../domain/calendarDate';

@@ -6,7 +6,7 @@ export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Inline>
+    <Inline gap="xs">
       <ActionTile
         icon="document-text-outline"
         label={t('today.shortcut.quotes')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptySection } from '../../components/contacts/EmptySection';
+import { EmptySection } from '../../components/sections/EmptySection';
 import { OutcomeBanner } from '../../components/contacts/OutcomeBanner';
 import { Banner, Button, RowGroup, Section, SectionLoadState } from '../../components/ui';
 import { SuggestionRow } from './SuggestionRow';

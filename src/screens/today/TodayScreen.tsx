@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptySection } from '../../components/contacts/EmptySection';
-import { PreviewSection } from '../../components/contacts/PreviewSection';
+import { EmptySection } from '../../components/sections/EmptySection';
+import { PreviewSection } from '../../components/sections/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { CacheLoadState } from '../../components/sync/CacheLoadState';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';

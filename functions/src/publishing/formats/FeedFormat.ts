@@ -1,7 +1,7 @@
 import type { RequiredBoatField } from '../../../../src/domain/listing';
 import type { Workgroup } from '../../../../src/domain/workgroup';
 import type { Advert } from '../advert';
-import { hashValues } from '../tokens';
+import { hashValues } from '../../shared/tokens';
 import { isIsoCountry, roundQuantity } from './values';
 import { cleanText } from './xml';
 
