@@ -22,7 +22,7 @@ type Index = z.infer<typeof indexSchema> & { collectionGroup: string };
  * Firestore serves from its automatic indexes, except in a collection group query.
  */
 const EQUALITY_FIELD_PATTERN =
-  /(Ids?|Keys|Tokens)$|^(active|channel|collection|email|format|kind|role|state|status|type)$/;
+  /(Ids?|Tokens)$|^(prefixes|searchKeys)\.|^(active|channel|email|format|keys|kind|role|state|status|type)$/;
 
 function needsCompositeIndex({ queryScope, fields }: Index): boolean {
   if (queryScope === 'COLLECTION_GROUP') return true;

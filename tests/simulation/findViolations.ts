@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { adminFirestore } from '../../dev/adminFirestore';
-import { fetchDocuments, queryWorkgroup } from '../../functions/src/shared/records';
+import { fetchDocuments } from '../../functions/src/shared/records';
 import { CACHED_SCHEMAS } from '../../src/domain/cachedCollections';
 import type { WorkgroupRecord } from '../../src/domain/fields';
+import { queryServerRecords } from '../support/factories';
 import type { SimulatedClient } from './SimulatedClient';
 
 const COLLECTIONS = ['contacts', 'boats', 'cards'] as const;
@@ -16,7 +17,7 @@ export async function findViolations(client: SimulatedClient): Promise<string[]>
   for (const name of COLLECTIONS) {
     const serverRecords = await fetchDocuments<WorkgroupRecord>(
       CACHED_SCHEMAS[name],
-      queryWorkgroup(name, workgroupId),
+      queryServerRecords(name, workgroupId),
     );
     const cachedRecords = sync.store.getRecords(name);
     serverRecords.forEach(({ id }) => serverIds.add(id));

@@ -131,11 +131,17 @@ export async function fetchServerDocument(
   return (await adminFirestore.doc(path).get()).data();
 }
 
+/** Cards use the sync query, because a collection group has no automatic index. */
+export function queryServerRecords(collection: string, workgroupId: string) {
+  const query = queryWorkgroup(collection, workgroupId);
+  return collection === 'cards' ? query.orderBy('updatedAt') : query;
+}
+
 /** Reads every document of one collection in `user`'s workgroup from the server. */
 export async function fetchServerRecords(
   collection: string,
   user: TestUser,
 ): Promise<Record<string, unknown>[]> {
-  const snapshot = await queryWorkgroup(collection, user.workgroupId).get();
+  const snapshot = await queryServerRecords(collection, user.workgroupId).get();
   return snapshot.docs.map(document => ({ ...document.data(), id: document.id }));
 }

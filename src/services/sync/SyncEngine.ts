@@ -54,6 +54,7 @@ export class SyncEngine {
   start(): void {
     this.isRunning = true;
     this.unsubscribeFromConnectivity = this.isOnline.subscribe(() => {
+      this.disconnect();
       // On React Native the SDK has no connectivity monitor; enableNetwork resets its backoff.
       void (this.isOnline.getValue() ? enableNetwork : disableNetwork)(this.context.firestore);
       this.reconnect();
