@@ -23,7 +23,10 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/dev/emulatorEnvironment.ts'],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/cleanup.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/cleanup.ts',
+        '<rootDir>/tests/support/retryEmulatorTests.ts',
+      ],
     },
     {
       ...sharedOptions,
@@ -39,6 +42,7 @@ module.exports = {
       setupFilesAfterEnv: [
         '<rootDir>/tests/support/setupScreens.ts',
         '<rootDir>/tests/support/cleanup.ts',
+        '<rootDir>/tests/support/retryEmulatorTests.ts',
       ],
     },
   ],
