@@ -50,6 +50,16 @@ describe('preferences', () => {
     );
   });
 
+  it('links to the system settings when notifications are denied', async () => {
+    const device = createDevice();
+    device.pushService.isPermissionGranted = false;
+    await renderApp(await createAdmin(), SETTINGS_ROUTE, device);
+
+    await pressButton('Open settings');
+
+    expect(device.openedUrls).toEqual(['app-settings:']);
+  });
+
   it('shows no administration to a member', async () => {
     await renderApp(await createMember(await createAdmin()), SETTINGS_ROUTE);
 
