@@ -14,7 +14,7 @@ import { showVisitSchema } from './showVisit';
 import { userSchema } from './user';
 import { workgroupSchema } from './workgroup';
 
-/** The collections that the phone caches and writes through its mutation queue. */
+/** The collections that the phone caches and writes through its mutation queue, in load order. */
 export const CACHED_SCHEMAS = {
   workgroups: workgroupSchema,
   users: userSchema,

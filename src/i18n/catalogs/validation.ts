@@ -104,7 +104,7 @@ export const validation = {
     en: 'Enter a make or a model.',
     it: 'Inserisci il cantiere o il modello.',
     fr: 'Saisissez une marque ou un modèle.',
-    de: 'Geben Sie Hersteller oder Modell ein.',
+    de: 'Geben Sie Werft oder Modell ein.',
     es: 'Escribe la marca o el modelo.',
     ru: 'Укажите марку или модель.',
     nl: 'Voer een merk of model in.',

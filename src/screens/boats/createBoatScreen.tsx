@@ -10,7 +10,8 @@ export function createBoatScreen(Content: ComponentType<{ boat: Boat }>) {
     return boat ? (
       <Content key={boat.id} boat={boat} />
     ) : (
-      <MissingRecordScreen collection="boats" />
+      // `networkOffers` loads after `boats`, and the boat can be in either.
+      <MissingRecordScreen collection="networkOffers" />
     );
   };
 }
