@@ -47,14 +47,12 @@ export async function seedMarketplace(): Promise<void> {
   await writeRecords('boats', partnerBoats);
   await writeRecords(
     'networkOffers',
-    partnerBoats
-      .slice(0, 1)
-      .map(boat => ({
-        id: getNetworkOfferId(workgroupId, boat.id),
-        workgroupId,
-        boatId: boat.id,
-        boat,
-      })),
+    partnerBoats.slice(0, 1).map(boat => ({
+      id: getNetworkOfferId(workgroupId, boat.id),
+      workgroupId,
+      boatId: boat.id,
+      boat,
+    })),
   );
   for (const boatId of ['azimut-50-fly', 'lagoon-42']) {
     await adminFirestore.doc(`boats/${boatId}`).update(addUpdatedAt({ sharedToMarketplace: true }));

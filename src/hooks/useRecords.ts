@@ -1,12 +1,29 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSession } from '../context/SessionContext';
 import type { CollectionName, RecordOf } from '../domain/cachedCollections';
 import type { LocalStore, SyncStatus } from '../services/sync/LocalStore';
 
-/** `selectValue` must return the same reference while the store is unchanged. */
+/**
+ * `selectValue` must return the same reference while the store is unchanged. A covered screen or an
+ * inactive tab ignores changes until it has focus again, so a save renders only what is visible.
+ */
 function useStoreValue<Value>(selectValue: (store: LocalStore) => Value): Value {
   const { store } = useSession().sync;
-  return useSyncExternalStore(store.subscribe, () => selectValue(store));
+  const navigation = useContext(NavigationContext);
+  const subscribeWhileFocused = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        store.subscribe(() => {
+          if (!navigation || navigation.isFocused()) listener();
+        }),
+        navigation?.addListener('focus', listener),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe?.());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, () => selectValue(store));
 }
 
 export function useRecordsById<Name extends CollectionName>(

@@ -79,13 +79,11 @@ it('receives a write that commits after one with a later updatedAt', async () =>
   await waitUntil(() => expect(listBoatNames(session)).toEqual(['Newest']));
   await device.sessionManager.dispose();
 
-  await adminFirestore
-    .collection('boats')
-    .add({
-      workgroupId: user.workgroupId,
-      name: 'Late',
-      updatedAt: Timestamp.fromMillis(writeTime.toMillis() - 1_000),
-    });
+  await adminFirestore.collection('boats').add({
+    workgroupId: user.workgroupId,
+    name: 'Late',
+    updatedAt: Timestamp.fromMillis(writeTime.toMillis() - 1_000),
+  });
 
   expect(listBoatNames(await restartAndSync(device))).toEqual(['Late', 'Newest']);
 });
