@@ -1,5 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Action } from '../../hooks/useAction';
 import { useTheme } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
@@ -49,7 +48,7 @@ export function Button({
     >
       {isRunning => (
         <>
-          {isRunning && <ActivityIndicator size={18} color={colors[foreground]} />}
+          {isRunning && <ActivityIndicator color={colors[foreground]} />}
           {!isRunning && icon && <Icon name={icon} color={foreground} />}
           <Text
             variant={background ? 'rowTitle' : 'label'}
