@@ -24,3 +24,9 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/* A covered screen keeps its layout on a phone. With none, a list measures every row as 0 high and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
