@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { EMPTY_CONTACT_INPUT, type ContactInput } from '../../domain/contact';
 import { createContactFormSchema, createContactFormValues } from '../../domain/contactForm';
-import { useEditedRecord } from '../../hooks/useRecords';
+import { useEditedRecord, useIsLoaded } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { createContact, updateContact } from '../../services/contacts';
 import { ContactFields } from './ContactFields';
@@ -20,7 +20,10 @@ export function ContactEditorScreen({ route, navigation }: ScreenProps<'ContactE
   const knownTags = useTags();
   const schema = useMemo(() => createContactFormSchema(knownTags), [knownTags]);
   const { duplicate, confirmSave } = useDuplicateWarning(contact);
-  if (route.params.contactId && !contact) return <MissingRecordScreen collection="contacts" />;
+  // The duplicate warning needs the existing contacts.
+  const isLoaded = useIsLoaded('contacts');
+  if (!isLoaded || (route.params.contactId && !contact))
+    return <MissingRecordScreen collection="contacts" />;
 
   async function saveContact(input: ContactInput) {
     if (!(await confirmSave(input))) return;
