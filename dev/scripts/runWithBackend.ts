@@ -1,21 +1,11 @@
 import { context } from 'esbuild';
-import { readdirSync, readFileSync, rmSync, watch, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { createFunctionsBuildOptions } from '../../scripts/functionsBuild';
 import { PORTS } from '../config';
 import { DEV_DATA_DIRECTORY } from '../server/handleMediaRequest';
 import { startDevServer } from '../server/startDevServer';
 import { requireCommand, requireFreePort } from './prerequisites';
 import { startEmulators } from './startEmulators';
-
-function assembleRules(): void {
-  const sections = readdirSync('rules')
-    .filter(name => name.endsWith('.rules'))
-    .map(name => readFileSync(`rules/${name}`, 'utf8'));
-  writeFileSync(
-    'firestore.rules',
-    `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${sections.join('')}  }\n}\n`,
-  );
-}
 
 /** Runs `task` while empty emulators and the development server are up. */
 export async function runWithBackend(task: () => Promise<void>): Promise<void> {
@@ -24,8 +14,6 @@ export async function runWithBackend(task: () => Promise<void>): Promise<void> {
   for (const [name, port] of Object.entries(PORTS)) await requireFreePort(name, port);
 
   rmSync(DEV_DATA_DIRECTORY, { recursive: true, force: true });
-  assembleRules();
-  watch('rules', assembleRules).unref();
   const functionsBuild = await context(
     createFunctionsBuildOptions('dev/functions/index.ts', 'dev/functions/lib/index.js'),
   );
