@@ -1,19 +1,31 @@
 import { screen, within } from '@testing-library/react-native';
+import { createDefaultBoard } from '../../src/domain/defaultBoard';
 import {
   createBoat,
   createAdmin,
   createCard,
   createContact,
   createMember,
+  createRecord,
   fetchServerDocument,
   fetchServerRecords,
   getDefaultBoardId,
 } from '../support/factories';
+import type { MemoryStorage } from '../support/MemoryStorage';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 async function findInColumn(columnId: string, text: string) {
   return within(await screen.findByTestId(`column-${columnId}`)).findByText(text);
+}
+
+/** Delays every write to `storage` until the returned function is called. */
+function suspendWrites(storage: MemoryStorage): () => void {
+  let resumeWrites = () => {};
+  const resumption = new Promise<void>(resolve => (resumeWrites = resolve));
+  const setMany = storage.setMany.bind(storage);
+  storage.setMany = entries => resumption.then(() => setMany(entries));
+  return resumeWrites;
 }
 
 describe('cards', () => {
@@ -90,6 +102,19 @@ describe('cards', () => {
     await pressButton('Delete');
 
     await waitUntil(async () => expect(await fetchServerRecords('cards', user)).toEqual([]));
+  });
+
+  it('closes a card before its deletion is stored', async () => {
+    const user = await createAdmin();
+    const card = await createCard(user);
+    const device = await renderApp(user, { name: 'CardDetail', params: { cardId: card.id } });
+    await pressButton('Delete deal');
+    const resumeWrites = suspendWrites(device.storage);
+
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+    resumeWrites();
   });
 
   it("offers no edit on a colleague's card", async () => {
@@ -193,6 +218,18 @@ describe('boards', () => {
     await pressButton('Save');
 
     expect(await findInColumn('enquiry', 'Sea trial')).toBeOnTheScreen();
+  });
+
+  it('deletes an edited board without asking to discard the edit', async () => {
+    const user = await createAdmin();
+    const board = await createRecord('boards', user, createDefaultBoard('en'));
+    await renderApp(user, { name: 'BoardEditor', params: { boardId: board.id } });
+    await fillField('Board name', 'Charter');
+
+    await pressButton('Delete board');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 
   it('offers no board editing to a member', async () => {

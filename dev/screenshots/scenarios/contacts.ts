@@ -20,7 +20,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'today-expanded',
     route: 'Today',
-    prepare: (page, t) => pressButtons(page, t('contacts.showAll', { total: 10 })),
+    prepare: (page, t) => pressButtons(page, t('common.showAll', { total: 10 })),
   },
   { name: 'contacts', route: 'Contacts', states: ['empty', 'loading', 'error', 'offline'] },
   {
@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'contact-matches',
     route,
-    prepare: (page, t) => pressButtons(page, new RegExp(t('contacts.showAll', { total: '\\d+' }))),
+    prepare: (page, t) => pressButtons(page, new RegExp(t('common.showAll', { total: '\\d+' }))),
   },
   {
     name: 'contact-translation',

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../context/FeedbackContext';
+import { isCloseOnDeletion } from '../../hooks/useDeleteAndClose';
 
 export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
@@ -24,7 +25,8 @@ export function DiscardGuard() {
   const { dirty } = useFormState({ subscription: { dirty: true } });
 
   usePreventRemove(dirty === true, ({ data }) => {
-    if (form.getState().submitting) return navigation.dispatch(data.action);
+    if (form.getState().submitting || isCloseOnDeletion(data.action))
+      return navigation.dispatch(data.action);
     void confirmDiscard().then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
   });
   return null;

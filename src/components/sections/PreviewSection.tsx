@@ -28,7 +28,7 @@ export function PreviewSection<Item>({
   const isFocused = useIsFocused();
   const previewItems = items.slice(0, previewCount);
   const link = {
-    label: t('contacts.showAll', { total: items.length }),
+    label: t('common.showAll', { total: items.length }),
     onPress: () => setIsSheetOpen(true),
   };
 

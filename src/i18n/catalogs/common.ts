@@ -11,6 +11,15 @@ export const common = {
     nl: 'Toevoegen',
   },
   all: { en: 'All', it: 'Tutti', fr: 'Tous', de: 'Alle', es: 'Todos', ru: 'Все', nl: 'Alle' },
+  showAll: {
+    en: 'All {{total}}',
+    it: 'Tutti {{total}}',
+    fr: 'Tous {{total}}',
+    de: 'Alle {{total}}',
+    es: 'Todos {{total}}',
+    ru: 'Все {{total}}',
+    nl: 'Alle {{total}}',
+  },
   back: {
     en: 'Back',
     it: 'Indietro',

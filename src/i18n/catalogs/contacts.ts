@@ -82,15 +82,6 @@ export const contacts = {
     ru: 'Имя, телефон, заметка',
     nl: 'Naam, telefoon, notitie, boot',
   },
-  showAll: {
-    en: 'All {{total}}',
-    it: 'Tutti {{total}}',
-    fr: 'Tous {{total}}',
-    de: 'Alle {{total}}',
-    es: 'Todos {{total}}',
-    ru: 'Все {{total}}',
-    nl: 'Alle {{total}}',
-  },
   name: { en: 'Name', it: 'Nome', fr: 'Nom', de: 'Name', es: 'Nombre', ru: 'Имя', nl: 'Naam' },
   company: {
     en: 'Company',

@@ -11,7 +11,7 @@ import { useSession } from '../../context/SessionContext';
 import { getBerthTitle } from '../../domain/berth';
 import { isListerOrAdmin } from '../../domain/user';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteBerth, updateBerth } from '../../services/berths';
@@ -25,15 +25,14 @@ export function BerthDetailScreen({
   const { t } = useTranslation();
   const session = useSession();
   const user = useCurrentUser();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const berth = useRecord('berths', berthId);
   if (!berth) return <MissingRecordScreen collection="berths" />;
 
-  const deleteAndClose = async () => {
-    if (!(await confirmDeletion(getBerthTitle(berth), t('berths.deleteMessage')))) return;
-    await deleteBerth(session, berth);
-    navigation.goBack();
-  };
+  const confirmAndDelete = () =>
+    deleteAndClose(getBerthTitle(berth), t('berths.deleteMessage'), () =>
+      deleteBerth(session, berth),
+    );
 
   return (
     <Screen>
@@ -51,7 +50,7 @@ export function BerthDetailScreen({
           <IconButton
             icon="trash-outline"
             label={t('berths.deleteBerth')}
-            onPress={deleteAndClose}
+            onPress={confirmAndDelete}
           />
         )}
       </StackHeader>

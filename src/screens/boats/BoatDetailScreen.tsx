@@ -12,7 +12,7 @@ import { useSession } from '../../context/SessionContext';
 import { boatStatusSchema, getBoatTitle, type Boat } from '../../domain/boat';
 import { isListerOrAdmin } from '../../domain/user';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { copyBoat, deleteBoat, updateBoat } from '../../services/boats';
 import { BoatOverview } from './BoatOverview';
 import { createBoatScreen } from './createBoatScreen';
@@ -26,7 +26,7 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
   const session = useSession();
   const user = useCurrentUser();
   const showToast = useToast();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const [openSheet, setOpenSheet] = useState<
     'menu' | 'status' | 'encyclopaedia' | 'reassign' | null
   >(null);
@@ -39,11 +39,8 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
     showToast(t('boats.copied'));
   }
 
-  async function deleteAndClose() {
-    if (!(await confirmDeletion(getBoatTitle(boat), t('boats.deleteMessage')))) return;
-    await deleteBoat(session, boat);
-    navigation.goBack();
-  }
+  const confirmAndDelete = () =>
+    deleteAndClose(getBoatTitle(boat), t('boats.deleteMessage'), () => deleteBoat(session, boat));
 
   return (
     <>
@@ -110,7 +107,7 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
             icon: 'trash-outline',
             title: t('boats.deleteBoat'),
             isDestructive: true,
-            onPress: deleteAndClose,
+            onPress: confirmAndDelete,
           },
         ]}
       />

@@ -48,7 +48,7 @@ export function ContactList() {
       {tags.length > 0 && (
         <ChipBar>
           <Chip
-            label={t('contacts.showAll', { total: formatNumber(contacts.length) })}
+            label={t('common.showAll', { total: formatNumber(contacts.length) })}
             isSelected={!activeTag}
             onPress={() => setSelectedTag(undefined)}
           />

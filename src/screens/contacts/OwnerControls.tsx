@@ -7,7 +7,7 @@ import { useConfirmation } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import type { Contact } from '../../domain/contact';
 import { useActiveMembers } from '../../hooks/useActiveMembers';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { deleteContact, updateContact } from '../../services/contacts';
 
 /** The header actions that the rules allow only to the contact's owner. */
@@ -17,7 +17,7 @@ export function OwnerControls({ contact }: { contact: Contact }) {
   const session = useSession();
   const members = useActiveMembers();
   const requestConfirmation = useConfirmation();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const [openSheet, setOpenSheet] = useState<'menu' | 'members' | null>(null);
 
   async function handOverContact(ownerUserId: string) {
@@ -30,11 +30,10 @@ export function OwnerControls({ contact }: { contact: Contact }) {
     if (isConfirmed) await updateContact(session, contact, { ownerUserId });
   }
 
-  async function deleteAndClose() {
-    if (!(await confirmDeletion(contact.name, t('contacts.deleteMessage')))) return;
-    await deleteContact(session, contact);
-    navigation.goBack();
-  }
+  const confirmAndDelete = () =>
+    deleteAndClose(contact.name, t('contacts.deleteMessage'), () =>
+      deleteContact(session, contact),
+    );
 
   return (
     <>
@@ -62,7 +61,7 @@ export function OwnerControls({ contact }: { contact: Contact }) {
             icon: 'trash-outline',
             title: t('contacts.deleteContact'),
             isDestructive: true,
-            onPress: deleteAndClose,
+            onPress: confirmAndDelete,
           },
         ]}
       />

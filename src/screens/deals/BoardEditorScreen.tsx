@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components/form';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
@@ -6,7 +5,7 @@ import { IconButton } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { boardInputSchema, type Board, type BoardInput } from '../../domain/board';
 import { createDefaultBoard } from '../../domain/defaultBoard';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useFormat } from '../../hooks/useFormat';
 import { useEditedRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,20 +15,16 @@ import { ColumnListField } from './ColumnListField';
 /** Offered for a board that has no cards and is not the last one. */
 function DeleteBoardButton({ board }: { board: Board }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const hasCards = useRecords('cards').some(card => card.boardId === board.id);
   const isLastBoard = useRecords('boards').length === 1;
 
-  async function deleteAndClose() {
-    if (!(await confirmDeletion(board.name, t('deals.deleteBoardMessage')))) return;
-    await deleteBoard(session, board);
-    navigation.goBack();
-  }
+  const confirmAndDelete = () =>
+    deleteAndClose(board.name, t('deals.deleteBoardMessage'), () => deleteBoard(session, board));
 
   return hasCards || isLastBoard ? null : (
-    <IconButton icon="trash-outline" label={t('deals.deleteBoard')} onPress={deleteAndClose} />
+    <IconButton icon="trash-outline" label={t('deals.deleteBoard')} onPress={confirmAndDelete} />
   );
 }
 

@@ -27,7 +27,7 @@ import { useSession } from '../../context/SessionContext';
 import { resolveColumn } from '../../domain/board';
 import { getBoatTitle, getCoverUrl } from '../../domain/boat';
 import { useBoat } from '../../hooks/useBoats';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,7 +41,7 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormat();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const card = useRecord('cards', route.params.cardId);
   const board = useRecord('boards', card?.boardId);
   const contact = useRecord('contacts', card?.contactId);
@@ -53,11 +53,8 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   const column = resolveColumn(board, card.columnId);
   const isOwner = card.ownerUserId === session.userId;
 
-  const deleteAndClose = async () => {
-    if (!(await confirmDeletion(card.title, t('deals.deleteDealMessage')))) return;
-    await deleteCard(session, card);
-    navigation.goBack();
-  };
+  const confirmAndDelete = () =>
+    deleteAndClose(card.title, t('deals.deleteDealMessage'), () => deleteCard(session, card));
 
   return (
     <Screen>
@@ -70,7 +67,11 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
           />
         )}
         {isOwner && (
-          <IconButton icon="trash-outline" label={t('deals.deleteDeal')} onPress={deleteAndClose} />
+          <IconButton
+            icon="trash-outline"
+            label={t('deals.deleteDeal')}
+            onPress={confirmAndDelete}
+          />
         )}
         <ReassignButton
           record={{ collection: 'cards', id: card.id, boardId: board.id }}

@@ -7,14 +7,14 @@ import { ActionSheet, IconButton } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { getModelTitle } from '../../domain/priceList';
 import { MANUAL_STATUS_CHANGES, type Quote } from '../../domain/quote';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { deleteQuote, updateQuoteState } from '../../services/quotes';
 
 export function QuoteMenu({ quote }: { quote: Quote }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const [openSheet, setOpenSheet] = useState<'actions' | 'owner' | null>(null);
   const isOwner = quote.ownerUserId === session.userId;
   const statusActions = MANUAL_STATUS_CHANGES[quote.status].map(status => ({
@@ -23,11 +23,10 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
     onPress: () => updateQuoteState(session, quote, { status }),
   }));
 
-  async function deleteAndClose() {
-    if (!(await confirmDeletion(getModelTitle(quote), t('quotes.deleteQuoteMessage')))) return;
-    await deleteQuote(session, quote);
-    navigation.goBack();
-  }
+  const confirmAndDelete = () =>
+    deleteAndClose(getModelTitle(quote), t('quotes.deleteQuoteMessage'), () =>
+      deleteQuote(session, quote),
+    );
 
   return (
     <>
@@ -56,7 +55,7 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
             icon: 'trash-outline',
             title: t('common.delete'),
             isDestructive: true,
-            onPress: deleteAndClose,
+            onPress: confirmAndDelete,
           },
         ]}
       />

@@ -21,7 +21,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useActiveMembers } from '../../hooks/useActiveMembers';
-import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteShow } from '../../services/shows';
@@ -36,16 +36,13 @@ export function ShowDetailScreen({
 }: ScreenProps<'ShowDetail'>) {
   const { t } = useTranslation();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const show = useRecord('shows', showId);
   const staff = useActiveMembers().filter(member => show?.staffIds.includes(member.id));
   if (!show) return <MissingRecordScreen collection="shows" />;
 
-  const deleteAndClose = async () => {
-    if (!(await confirmDeletion(show.name, t('shows.deleteMessage')))) return;
-    await deleteShow(session, show);
-    navigation.goBack();
-  };
+  const confirmAndDelete = () =>
+    deleteAndClose(show.name, t('shows.deleteMessage'), () => deleteShow(session, show));
 
   return (
     <Screen>
@@ -55,7 +52,7 @@ export function ShowDetailScreen({
           label={t('common.edit')}
           onPress={() => navigation.navigate('ShowEditor', { showId })}
         />
-        <IconButton icon="trash-outline" label={t('shows.deleteShow')} onPress={deleteAndClose} />
+        <IconButton icon="trash-outline" label={t('shows.deleteShow')} onPress={confirmAndDelete} />
       </StackHeader>
       <OfflineBanner />
       <ScreenContent>

@@ -25,7 +25,7 @@ export function SuggestionsSection() {
   }
 
   const link = {
-    label: isExpanded ? t('today.showFewer') : t('contacts.showAll', { total: suggestions.length }),
+    label: isExpanded ? t('today.showFewer') : t('common.showAll', { total: suggestions.length }),
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (

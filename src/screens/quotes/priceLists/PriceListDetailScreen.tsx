@@ -25,7 +25,7 @@ import {
   type PriceList,
 } from '../../../domain/priceList';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useDeleteConfirmation } from '../../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../../hooks/useDeleteAndClose';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecords';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -77,17 +77,15 @@ export function PriceListDetailScreen({ route, navigation }: ScreenProps<'PriceL
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   const isAdmin = useCurrentUser().role === 'admin';
   const priceList = useRecord('priceLists', priceListId);
   if (!priceList) return <MissingRecordScreen collection="priceLists" />;
 
-  const deleteAndClose = async () => {
-    if (!(await confirmDeletion(getModelTitle(priceList), t('quotes.deletePriceListMessage'))))
-      return;
-    await deletePriceList(session, priceList);
-    navigation.goBack();
-  };
+  const confirmAndDelete = () =>
+    deleteAndClose(getModelTitle(priceList), t('quotes.deletePriceListMessage'), () =>
+      deletePriceList(session, priceList),
+    );
 
   function renderRow({ code, label, priceEur }: Optional) {
     const line = { code, label, price: formatPrice(priceEur) };
@@ -118,7 +116,7 @@ export function PriceListDetailScreen({ route, navigation }: ScreenProps<'PriceL
             <IconButton
               icon="trash-outline"
               label={t('quotes.deletePriceList')}
-              onPress={deleteAndClose}
+              onPress={confirmAndDelete}
             />
           </>
         )}
