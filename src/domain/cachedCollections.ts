@@ -35,7 +35,7 @@ export const CACHED_SCHEMAS = {
 export type CollectionName = keyof typeof CACHED_SCHEMAS;
 export type RecordOf<Name extends CollectionName> = z.infer<(typeof CACHED_SCHEMAS)[Name]>;
 
-function isCollectionName(name: string): name is CollectionName {
+export function isCollectionName(name: string): name is CollectionName {
   return Object.hasOwn(CACHED_SCHEMAS, name);
 }
 

@@ -34,7 +34,7 @@ export class SyncEngine {
   private sendingMutationId: string | null = null;
   /** Identifies the current connection attempt, so that an earlier one ignores its late result. */
   private connectionId = 0;
-  private connectionCleanups: (() => void)[] = [];
+  private readonly connectionCleanups: (() => void)[] = [];
   private unsubscribeFromConnectivity?: () => void;
 
   constructor(
@@ -135,7 +135,17 @@ export class SyncEngine {
       void cache.persist();
       this.store.invalidate([name]);
     }
-    this.subscribeToCollections(nextCursor);
+    this.connectionCleanups.push(
+      subscribeToChanges(this.context, {
+        store: this.store,
+        nextCursor,
+        onCaughtUp: () => {
+          this.connectionStatus.setValue('connected');
+          this.retryFailedMutations();
+        },
+        onError: error => this.scheduleReconnect(error),
+      }),
+    );
   }
 
   private disconnect(): void {
@@ -150,25 +160,6 @@ export class SyncEngine {
     this.connectionStatus.setValue('error');
     const timer = setTimeout(() => this.reconnect(), RECONNECT_DELAY_MS);
     this.connectionCleanups.push(() => clearTimeout(timer));
-  }
-
-  private subscribeToCollections(nextCursor: number): void {
-    const unsyncedNames = new Set(COLLECTION_NAMES);
-    this.connectionCleanups = COLLECTION_NAMES.map(name =>
-      subscribeToChanges(this.context, {
-        name,
-        nextCursor,
-        cache: this.store.getCache(name),
-        onChange: () => this.store.invalidate([name]),
-        onCaughtUp: () => {
-          unsyncedNames.delete(name);
-          if (unsyncedNames.size > 0) return;
-          this.connectionStatus.setValue('connected');
-          this.retryFailedMutations();
-        },
-        onError: error => this.scheduleReconnect(error),
-      }),
-    );
   }
 
   /** The SDK's own write queue cannot be cancelled, so it gets one mutation at a time. */

@@ -1,44 +1,59 @@
 import { onSnapshot, type Query, type QueryDocumentSnapshot } from 'firebase/firestore';
-import { CACHED_SCHEMAS, type CollectionName } from '../../domain/cachedCollections';
+import {
+  CACHED_SCHEMAS,
+  COLLECTION_NAMES,
+  isCollectionName,
+  type CollectionName,
+} from '../../domain/cachedCollections';
 import type { WorkgroupRecord } from '../../domain/fields';
 import { tombstoneSchema } from '../../domain/tombstone';
 import { parseDocuments } from '../parseDocuments';
-import type { CollectionCache } from './CollectionCache';
 import type { SyncContext } from './commitMutation';
+import type { LocalStore } from './LocalStore';
 import { queryRecords, queryTombstones } from './syncQueries';
 
 interface ChangeSubscription {
-  name: CollectionName;
-  cache: CollectionCache;
-  /** Becomes the cache's cursor once both listeners have caught up. */
+  store: LocalStore;
+  /** Becomes the cursor of every cache once all listeners have caught up. */
   nextCursor: number;
-  onChange: () => void;
-  /** Called once, when the cache holds everything up to `nextCursor`. */
+  /** Called once, when the store holds everything up to `nextCursor`. */
   onCaughtUp: () => void;
   onError: (error: unknown) => void;
 }
 
-/** Feeds `cache` with the records and tombstones of one collection that are newer than its cursor. */
+function applyRecords(store: LocalStore, name: CollectionName, documents: QueryDocumentSnapshot[]) {
+  const cache = store.getCache(name);
+  parseDocuments<WorkgroupRecord>(CACHED_SCHEMAS[name], documents).forEach(record =>
+    cache.setRecord(record.id, record),
+  );
+  store.invalidate([name]);
+}
+
+function applyTombstones(store: LocalStore, documents: QueryDocumentSnapshot[]) {
+  const changedNames = new Set<CollectionName>();
+  for (const { collection, recordId, updatedAt } of parseDocuments(tombstoneSchema, documents)) {
+    if (!isCollectionName(collection)) continue;
+    const cache = store.getCache(collection);
+    const record = cache.records.get(recordId);
+    if (!record || record.updatedAt > updatedAt) continue;
+    cache.setRecord(recordId, undefined);
+    changedNames.add(collection);
+  }
+  store.invalidate([...changedNames]);
+}
+
+/** Feeds `store` with the records and tombstones that are newer than its cursors. */
 export function subscribeToChanges(
   context: SyncContext,
-  { name, cache, nextCursor, onChange, onCaughtUp, onError }: ChangeSubscription,
+  { store, nextCursor, onCaughtUp, onError }: ChangeSubscription,
 ): () => void {
   const unsyncedQueries = new Set<Query>();
+  const getCursor = (name: CollectionName) => store.getCache(name).cursor ?? 0;
 
-  function applyRecords(documents: QueryDocumentSnapshot[]) {
-    parseDocuments<WorkgroupRecord>(CACHED_SCHEMAS[name], documents).forEach(record =>
-      cache.setRecord(record.id, record),
-    );
-  }
-
-  function applyTombstones(documents: QueryDocumentSnapshot[]) {
-    for (const { recordId, updatedAt } of parseDocuments(tombstoneSchema, documents)) {
-      const record = cache.records.get(recordId);
-      if (record && record.updatedAt <= updatedAt) cache.setRecord(recordId, undefined);
-    }
-  }
-
-  function subscribeToQuery(query: Query, applyDocuments: typeof applyRecords) {
+  function subscribeToQuery(
+    query: Query,
+    applyDocuments: (documents: QueryDocumentSnapshot[]) => void,
+  ) {
     unsyncedQueries.add(query);
     return onSnapshot(
       query,
@@ -46,26 +61,28 @@ export function subscribeToChanges(
       snapshot => {
         // A pending serverTimestamp() also causes `removed` events, so only tombstones delete.
         const changes = snapshot.docChanges().filter(change => change.type !== 'removed');
-        applyDocuments(changes.map(change => change.doc));
-        if (changes.length > 0) onChange();
-        if (
-          !snapshot.metadata.fromCache &&
-          unsyncedQueries.delete(query) &&
-          unsyncedQueries.size === 0
-        ) {
-          cache.cursor = nextCursor;
+        if (changes.length > 0) applyDocuments(changes.map(change => change.doc));
+        const hasCaughtUp = !snapshot.metadata.fromCache && unsyncedQueries.delete(query);
+        if (hasCaughtUp && unsyncedQueries.size === 0) {
+          for (const name of COLLECTION_NAMES) store.getCache(name).cursor = nextCursor;
           onCaughtUp();
         }
-        void cache.persist();
+        void store.persist();
       },
       onError,
     );
   }
 
-  const cursor = cache.cursor ?? 0;
+  const oldestCursor = Math.min(...COLLECTION_NAMES.map(getCursor));
   const subscriptions = [
-    subscribeToQuery(queryRecords(context, name, cursor), applyRecords),
-    subscribeToQuery(queryTombstones(context, name, cursor), applyTombstones),
+    ...COLLECTION_NAMES.map(name =>
+      subscribeToQuery(queryRecords(context, name, getCursor(name)), documents =>
+        applyRecords(store, name, documents),
+      ),
+    ),
+    subscribeToQuery(queryTombstones(context, oldestCursor), documents =>
+      applyTombstones(store, documents),
+    ),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

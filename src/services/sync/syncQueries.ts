@@ -7,7 +7,7 @@ import {
   where,
   type Query,
 } from 'firebase/firestore';
-import { CACHED_ACTIVITY_TYPES } from '../../domain/activity';
+import { UNCACHED_ACTIVITY_TYPES } from '../../domain/activity';
 import type { CollectionName } from '../../domain/cachedCollections';
 import type { SyncContext } from './commitMutation';
 
@@ -25,18 +25,12 @@ export function queryRecords(context: SyncContext, name: CollectionName, startTi
     name === 'cards'
       ? collectionGroup(context.firestore, name)
       : collection(context.firestore, name);
-  const constraints = name === 'activities' ? [where('type', 'in', CACHED_ACTIVITY_TYPES)] : [];
+  // `not-in` runs as one query, whereas `in` runs as one query for each value.
+  const constraints =
+    name === 'activities' ? [where('type', 'not-in', UNCACHED_ACTIVITY_TYPES)] : [];
   return filterChanges(context, query(source, ...constraints), startTime);
 }
 
-export function queryTombstones(
-  context: SyncContext,
-  name: CollectionName,
-  startTime: number,
-): Query {
-  return filterChanges(
-    context,
-    query(collection(context.firestore, 'tombstones'), where('collection', '==', name)),
-    startTime,
-  );
+export function queryTombstones(context: SyncContext, startTime: number): Query {
+  return filterChanges(context, collection(context.firestore, 'tombstones'), startTime);
 }
