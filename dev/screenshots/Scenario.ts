@@ -6,7 +6,7 @@ import type { ACCOUNTS } from '../seed/accounts';
 export const SCREEN_STATES = ['empty', 'loading', 'error', 'offline'] as const;
 export type ScreenState = (typeof SCREEN_STATES)[number];
 
-/** One screen or sheet. It is captured light, dark, and in German and Russian at 320 wide. */
+/** One screen or sheet. It is captured in each variant that dev/scripts/screenshots.ts lists. */
 export interface Scenario {
   name: string;
   route?: InitialRoute;

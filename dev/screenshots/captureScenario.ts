@@ -1,4 +1,4 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Page, ViewportSize } from 'playwright-core';
 import { addUpdatedAt } from '../../functions/src/shared/records';
 import type { Locale } from '../../src/domain/locale';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -15,6 +15,9 @@ export interface Variant {
   name: string;
   locale?: Locale;
   isDark?: boolean;
+  viewport?: ViewportSize;
+  /** The phone's font scale setting. */
+  fontScalePct?: number;
   state?: ScreenState;
 }
 
@@ -30,10 +33,18 @@ async function waitUntilSettled(page: Page, loadingLabel: string | null): Promis
   );
 }
 
+/** Icons, avatars and tab labels keep their size, as they do on a phone. */
+async function scaleText(page: Page, fontScalePct: number): Promise<void> {
+  await page.addStyleTag({
+    content: `html { text-size-adjust: ${fontScalePct}% !important; }
+      [aria-hidden=true], [role=tab]:has([aria-hidden]) { text-size-adjust: 100%; }`,
+  });
+}
+
 export async function captureScenario(
   browser: Browser,
   scenario: Scenario,
-  { name, locale = 'en', isDark, state }: Variant,
+  { name, locale = 'en', isDark, viewport, fontScalePct, state }: Variant,
 ): Promise<void> {
   const { t } = createI18n(locale);
   const { account: accountName = 'admin', route } = scenario;
@@ -42,7 +53,9 @@ export async function captureScenario(
     locale,
     colorScheme: isDark ? 'dark' : 'light',
     deviceScaleFactor: 1.5,
-    ...(locale !== 'en' && { viewport: { width: 320, height: 690 } }),
+    // Chromium applies text-size-adjust only in mobile emulation.
+    isMobile: fontScalePct !== undefined,
+    ...(viewport && { viewport }),
   });
   try {
     if (state === 'loading' || state === 'error') await simulateBackendFault(page, state);
@@ -53,6 +66,7 @@ export async function captureScenario(
       await adminFirestore.doc(`users/${account.id}`).update(addUpdatedAt({ locale }));
       await signInToPreview(page, account.email, route);
     }
+    if (fontScalePct) await scaleText(page, fontScalePct);
     await waitUntilSettled(page, loadingLabel);
     if (state === 'offline') await setPreviewOnline(page, false);
     await scenario.prepare?.(page, t);

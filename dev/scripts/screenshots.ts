@@ -1,19 +1,23 @@
 import '../emulatorEnvironment';
-import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { runMain } from '../../scripts/runMain';
 import { launchBrowser } from '../browser';
 import { captureScenario, OUTPUT_DIRECTORY, type Variant } from '../screenshots/captureScenario';
+import { loadScenarios } from '../screenshots/loadScenarios';
 import { SCREEN_STATES, type Scenario } from '../screenshots/Scenario';
 import { seedDatabase } from '../seed/seedDatabase';
 import { runWithProductionPreview } from './previewServers';
 
+const NARROW_VIEWPORT = { width: 320, height: 690 };
+
 // English is last, so that every account ends in English.
 const VARIANTS: Variant[] = [
-  { name: 'de-320', locale: 'de' },
-  { name: 'ru-320', locale: 'ru' },
+  { name: 'de-320', locale: 'de', viewport: NARROW_VIEWPORT },
+  { name: 'ru-320', locale: 'ru', viewport: NARROW_VIEWPORT },
+  { name: 'wide-430', viewport: { width: 430, height: 932 } },
+  { name: 'text-130', fontScalePct: 130 },
   { name: 'dark', isDark: true },
   { name: 'light' },
   ...SCREEN_STATES.map(state => ({ name: state, state })),
@@ -26,13 +30,6 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
 });
 const namePattern = new RegExp(positionals[0] ?? '');
-
-async function importScenarios(fileName: string): Promise<Scenario[]> {
-  const { scenarios } = (await import(`../screenshots/scenarios/${fileName}`)) as {
-    scenarios: Scenario[];
-  };
-  return scenarios;
-}
 
 /** Takes scenarios from the shared `queue` until it is empty. */
 async function captureQueue(browser: Browser, queue: Scenario[], variant: Variant): Promise<void> {
@@ -49,9 +46,7 @@ async function captureQueue(browser: Browser, queue: Scenario[], variant: Varian
 }
 
 async function captureAll(): Promise<void> {
-  const scenarios = (
-    await Promise.all(readdirSync('dev/screenshots/scenarios').map(importScenarios))
-  ).flat();
+  const scenarios = await loadScenarios();
   const browser = await launchBrowser();
   // A variant sets the accounts' language, so only captures of one variant run concurrently.
   for (const variant of VARIANTS) {
