@@ -7,6 +7,8 @@ import { startDevServer } from '../server/startDevServer';
 import { requireCommand, requireFreePort } from './prerequisites';
 import { startEmulators } from './startEmulators';
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
 /** Runs `task` while empty emulators and the development server are up. */
 export async function runWithBackend(task: () => Promise<void>): Promise<void> {
   requireCommand(['firebase'], 'Install the Firebase CLI: npm install --global firebase-tools');
@@ -22,17 +24,15 @@ export async function runWithBackend(task: () => Promise<void>): Promise<void> {
   const devServer = await startDevServer();
 
   const startup = startEmulators();
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(
-      signal,
-      () => void startup.then(stopEmulators => stopEmulators()).finally(() => process.exit(130)),
-    );
-  }
+  const stopAndExit = () =>
+    void startup.then(stopEmulators => stopEmulators()).finally(() => process.exit(130));
+  STOP_SIGNALS.forEach(signal => process.on(signal, stopAndExit));
   const stopEmulators = await startup;
   try {
     await task();
   } finally {
     devServer.close().closeAllConnections();
     await Promise.all([stopEmulators(), functionsBuild.dispose()]);
+    STOP_SIGNALS.forEach(signal => process.off(signal, stopAndExit));
   }
 }
