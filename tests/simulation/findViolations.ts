@@ -8,6 +8,22 @@ import type { SimulatedClient } from './SimulatedClient';
 
 const COLLECTIONS = ['contacts', 'boats', 'cards'] as const;
 
+function listDifferences(
+  serverRecords: WorkgroupRecord[],
+  cachedRecords: ReadonlyMap<string, WorkgroupRecord>,
+): string[] {
+  const serverIds = new Set(serverRecords.map(({ id }) => id));
+  const deletedIds = [...cachedRecords.keys()].filter(id => !serverIds.has(id));
+  const staleRecords = serverRecords.filter(
+    record =>
+      !isEqual({ ...record, updatedAt: 0 }, { ...cachedRecords.get(record.id), updatedAt: 0 }),
+  );
+  return [
+    ...deletedIds.map(id => `holds deleted record ${id}`),
+    ...staleRecords.map(({ id }) => `lacks the current version of record ${id}`),
+  ];
+}
+
 /** Compares a client with the server, and describes each violated guarantee. */
 export async function findViolations(client: SimulatedClient): Promise<string[]> {
   const { userId, workgroupId, sync } = client.device.getSession();
@@ -19,15 +35,10 @@ export async function findViolations(client: SimulatedClient): Promise<string[]>
       CACHED_SCHEMAS[name],
       queryServerRecords(name, workgroupId),
     );
-    const cachedRecords = sync.store.getRecords(name);
     serverRecords.forEach(({ id }) => serverIds.add(id));
-    const hasConverged =
-      cachedRecords.size === serverRecords.length &&
-      serverRecords.every(record =>
-        isEqual({ ...record, updatedAt: 0 }, { ...cachedRecords.get(record.id), updatedAt: 0 }),
-      );
-    if (!hasConverged)
-      violations.push(`the ${name} cache of user ${userId} differs from the server`);
+    for (const difference of listDifferences(serverRecords, sync.store.getRecords(name))) {
+      violations.push(`the ${name} cache of user ${userId} ${difference}`);
+    }
   }
 
   const receipts = (await adminFirestore.collection(`users/${userId}/mutations`).get()).docs;

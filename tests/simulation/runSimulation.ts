@@ -1,10 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { createRandom } from '../../dev/createRandom';
-import { waitForTriggers } from '../../benchmarks/triggers';
+import { waitForTriggers } from '../../dev/triggers';
 import { createAdmin, createMember } from '../support/factories';
 import { waitUntilSynced } from '../support/TestDevice';
 import { applyRandomEdit } from './applyRandomEdit';
 import { findViolations } from './findViolations';
+import { redeliverLostDeletions } from './redeliverLostDeletions';
 import { InjectedStorageError, SimulatedClient } from './SimulatedClient';
 
 const STORAGE_FAILURE_PERCENT = 3;
@@ -13,6 +14,17 @@ const DISCONNECT_PERCENT = 2;
 const RECONNECT_PERCENT = 15;
 /** Comparable to a commit's duration, so that faults interrupt commits at every stage. */
 const MAX_STEP_DELAY_MS = 40;
+const MAX_BACKLOG_SIZE = 10;
+
+/** Otherwise edits outpace the emulator, and most are sent after the last fault. */
+async function waitForBacklog(client: SimulatedClient): Promise<void> {
+  const countUnsentMutations = () =>
+    client.listQueuedMutations().filter(({ status }) => status !== 'rejected').length;
+  while (client.device.isOnline.getValue() && countUnsentMutations() > MAX_BACKLOG_SIZE) {
+    client.device.getSession().sync.retryFailedMutations();
+    await delay(MAX_STEP_DELAY_MS);
+  }
+}
 
 async function synchronizeClient({ device, storage }: SimulatedClient): Promise<void> {
   storage.failurePercent = 0;
@@ -29,7 +41,7 @@ export async function runSimulation(seed: number, operationCount: number) {
   const clients = users.map(
     (user, index) => new SimulatedClient(user, createRandom(seed + index + 1)),
   );
-  const counts = { restartCount: 0, disconnectCount: 0, failedSaveCount: 0 };
+  const counts = { restartCount: 0, disconnectCount: 0, failedSaveCount: 0, lostEventCount: 0 };
 
   for (const { device, user, storage } of clients) {
     await device.signIn(user);
@@ -38,6 +50,7 @@ export async function runSimulation(seed: number, operationCount: number) {
 
   for (let index = 0; index < operationCount; index += 1) {
     const client = random.pickElement(clients);
+    await waitForBacklog(client);
     try {
       await applyRandomEdit(client.device.getSession(), random, `Edit ${index}`);
       client.recordSavedMutations();
@@ -59,6 +72,8 @@ export async function runSimulation(seed: number, operationCount: number) {
   }
 
   await Promise.all(clients.map(synchronizeClient));
+  await waitForTriggers();
+  for (const client of clients) counts.lostEventCount += await redeliverLostDeletions(client);
   await waitForTriggers();
   await Promise.all(clients.map(synchronizeClient));
 

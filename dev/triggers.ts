@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { adminFirestore } from '../dev/adminFirestore';
-import { HOST, PORTS, PROJECT_ID } from '../dev/config';
+import { adminFirestore } from './adminFirestore';
+import { HOST, PORTS, PROJECT_ID } from './config';
 
 const triggerSchema = z.object({
   id: z.string(),
