@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { ObservableValue, type Observable } from '../ObservableValue';
 
 /** Unknown reachability counts as online. */
@@ -7,5 +8,9 @@ export function observeConnectivity(): Observable<boolean> {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const isOnline = new ObservableValue(true);
   NetInfo.addEventListener(state => isOnline.setValue(state.isConnected !== false));
+  // iOS sends no event for a change that happened while the app was in the background.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') void NetInfo.refresh();
+  });
   return isOnline;
 }

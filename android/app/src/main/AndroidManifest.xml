@@ -21,6 +21,7 @@
       </intent>
     </queries>
 
+    <!-- React Navigation does not support the predictive back gesture. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -28,6 +29,7 @@
       android:allowBackup="false"
       android:fullBackupContent="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
+      android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false"
@@ -37,6 +39,7 @@
         android:label="@string/app_name"
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
+        android:screenOrientation="portrait"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
