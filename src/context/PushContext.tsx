@@ -1,4 +1,8 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -33,7 +37,8 @@ export function PushProvider({ children }: { children: ReactNode }) {
         if (isOpened) {
           if (conversationId)
             navigation.navigate('Conversation', { conversationId }, { pop: true });
-          else if (contactId) navigation.navigate('ContactDetail', { contactId });
+          else if (contactId)
+            navigation.dispatch(StackActions.push('ContactDetail', { contactId }));
         } else if (
           !conversationId ||
           !showsConversation(container?.getCurrentRoute(), conversationId)

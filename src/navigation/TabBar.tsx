@@ -49,6 +49,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               color={isFocused ? 'primary' : 'textSecondary'}
               numberOfLines={1}
               allowFontScaling={false}
+              align="center"
+              style={styles.label}
             >
               {title}
             </Text>
@@ -79,13 +81,14 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    minWidth: 52,
     height: 54,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: radius.md,
   },
+  // Tabs have the same width, except one whose label needs more.
+  label: { minWidth: 54 },
   badge: {
     position: 'absolute',
     top: 2,

@@ -20,7 +20,8 @@ export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
       surface,
       onSurface: colors.text,
       surfaceVariant: colors.border,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar draws its month at 70% opacity, where `textSecondary` is below 4.5:1.
+      onSurfaceVariant: colors.text,
       outline: colors.border,
       outlineVariant: colors.border,
       error: colors.error,

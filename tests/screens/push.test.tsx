@@ -9,7 +9,7 @@ import { requestPushRegistration } from '../../src/services/pushTokens';
 import { createChat, fetchPushTokens, sendAs } from '../support/chat';
 import { createDevice } from '../support/devices';
 import { createAdmin, createContact, type TestUser } from '../support/factories';
-import { renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 const PUSH = { title: 'Luca Ferri', body: 'test', data: {}, isOpened: false };
@@ -64,6 +64,19 @@ it('opens the contact that a push names', async () => {
   pushService.emitMessage({ ...PUSH, data: { contactId: contact.id }, isOpened: true });
 
   expect(await screen.findByText('Marco Rossi')).toBeOnTheScreen();
+});
+
+it('hides an open sheet when a push opens another screen', async () => {
+  const user = await createAdmin();
+  const contact = await createContact(user);
+  const { pushService } = await renderApp(user, { name: 'Settings' });
+  await waitForPushToken(user);
+  await pressButton(/^Language/);
+  await screen.findByText('Deutsch');
+
+  pushService.emitMessage({ ...PUSH, data: { contactId: contact.id }, isOpened: true });
+
+  await waitUntil(() => expect(screen.queryByText('Deutsch')).not.toBeOnTheScreen());
 });
 
 it('announces a push that arrives while the app is open', async () => {

@@ -12,6 +12,7 @@ import {
 } from 'react-native-paper-dates';
 import { toCalendarDate, toLocalDate } from '../../domain/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme/tokens';
 import { BottomSheet } from '../ui';
 import { PickerField, type PickerFieldProps, type PickerSheetProps } from './PickerField';
 
@@ -54,4 +55,4 @@ export function DateField(props: PickerFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 420 } });
+const styles = StyleSheet.create({ calendar: { height: 420, marginHorizontal: spacing.sm } });

@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { useToast } from '../../context/FeedbackContext';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { sortInputNames } from './sortInputNames';
 import { validateForm } from './validateForm';
 
 /** The form's text inputs by field name, in mount order. */
@@ -72,7 +73,9 @@ export function useSubmit(): () => Promise<void> {
   const inputRegistry = useRequiredContext(InputRegistryContext);
   return async () => {
     if (form.getState().hasValidationErrors) {
-      const invalidName = [...inputRegistry.keys()].find(name => form.getFieldState(name)?.invalid);
+      const invalidName = sortInputNames(inputRegistry.keys()).find(
+        name => form.getFieldState(name)?.invalid,
+      );
       if (invalidName) inputRegistry.get(invalidName)?.current?.focus();
       else showToast(t('validation.checkFields'), 'error');
     }

@@ -5,6 +5,7 @@ import { spacing } from '../../theme/tokens';
 import { Icon, Text, TextInput, type IconName } from '../ui';
 import { FieldBox, FieldFrame } from './FieldFrame';
 import { InputRegistryContext } from './Form';
+import { sortInputNames } from './sortInputNames';
 
 export interface InputFieldProps extends TextInputProps {
   name: string;
@@ -17,6 +18,9 @@ export interface InputFieldProps extends TextInputProps {
   /** A button at the trailing edge. */
   control?: ReactNode;
 }
+
+// iOS scrolls the form to keep the caret above the keyboard only if the input does not scroll.
+const MULTILINE_PROPS: TextInputProps = { scrollEnabled: false };
 
 /** The presentation and focus order that TextField and NumberField share. */
 export function InputField({
@@ -42,9 +46,9 @@ export function InputField({
   }, [inputRegistry, name]);
 
   function focusNextInput() {
-    const inputRefs = [...inputRegistry.values()];
-    const nextInput = inputRefs[inputRefs.indexOf(inputRef) + 1]?.current;
-    if (nextInput) nextInput.focus();
+    const names = sortInputNames(inputRegistry.keys());
+    const nextName = names[names.indexOf(name) + 1];
+    if (nextName) inputRegistry.get(nextName)?.current?.focus();
     else inputRef.current?.blur();
   }
 
@@ -60,7 +64,7 @@ export function InputField({
         <TextInput
           ref={inputRef}
           aria-label={label}
-          {...(!inputProps.multiline && singleLineProps)}
+          {...(inputProps.multiline ? MULTILINE_PROPS : singleLineProps)}
           {...inputProps}
           style={[!unit && !control && styles.trailing, inputProps.multiline && styles.multiline]}
           onFocus={() => setIsFocused(true)}

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { BottomSheet, RowGroup, RowGroupItem, ScreenList, Section } from '../ui';
 
 interface PreviewSectionProps<Item> {
@@ -23,12 +23,11 @@ export function PreviewSection<Item>({
   children,
 }: PreviewSectionProps<Item>) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The sheet is drawn above every screen, so it hides while a row's own screen is open.
-  const isFocused = useIsFocused();
   const previewItems = items.slice(0, previewCount);
   const link = {
-    label: t('common.showAll', { total: items.length }),
+    label: t('common.showAll', { total: formatNumber(items.length) }),
     onPress: () => setIsSheetOpen(true),
   };
 
@@ -42,12 +41,7 @@ export function PreviewSection<Item>({
         </RowGroup>
       )}
       {children}
-      <BottomSheet
-        isTall
-        title={title}
-        isOpen={isSheetOpen && isFocused}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <BottomSheet isTall title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <ScreenList
           data={items}
           keyExtractor={getKey}

@@ -11,10 +11,12 @@ interface ActionTileProps {
   label: string;
   onPress: Action;
   disabled?: boolean;
+  /** Tiles whose labels are narrower than this get the same width. */
+  minLabelWidth?: number;
 }
 
 /** An icon over a label. Put several in an `<Inline>`; each grows from its label's width. */
-export function ActionTile({ icon, ...props }: ActionTileProps) {
+export function ActionTile({ icon, minLabelWidth, ...props }: ActionTileProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -22,7 +24,13 @@ export function ActionTile({ icon, ...props }: ActionTileProps) {
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <Icon name={icon} size={22} color="primary" />
-      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="captionStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        align="center"
+        style={{ minWidth: minLabelWidth }}
+      >
         {props.label}
       </Text>
     </Touchable>

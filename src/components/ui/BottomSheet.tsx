@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,8 +22,7 @@ interface BottomSheetContentProps {
   children: ReactNode;
 }
 
-export function BottomSheet({
-  isOpen,
+function OpenSheet({
   title,
   onClose,
   isTall,
@@ -30,7 +30,8 @@ export function BottomSheet({
 }: BottomSheetProps & BottomSheetContentProps) {
   const { t } = useTranslation();
   const paddingBottom = Math.max(spacing.md, useBottomInset());
-  if (!isOpen) return null;
+  // A sheet is drawn above every screen, so it hides while a row or a push has opened another one.
+  if (!useIsFocused()) return null;
   return (
     <Overlay
       position="flex-end"
@@ -46,6 +47,10 @@ export function BottomSheet({
       {children}
     </Overlay>
   );
+}
+
+export function BottomSheet(props: BottomSheetProps & BottomSheetContentProps) {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

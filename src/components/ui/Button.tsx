@@ -22,6 +22,8 @@ interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   disabled?: boolean;
+  /** Shows the spinner for an action that something else started, such as the return key. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function Button({
   variant = 'primary',
   icon,
   disabled,
+  isBusy,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -48,8 +51,11 @@ export function Button({
     >
       {isRunning => (
         <>
-          {isRunning && <ActivityIndicator color={colors[foreground]} />}
-          {!isRunning && icon && <Icon name={icon} color={foreground} />}
+          {isRunning || isBusy ? (
+            <ActivityIndicator color={colors[foreground]} />
+          ) : (
+            icon && <Icon name={icon} color={foreground} />
+          )}
           <Text
             variant={background ? 'rowTitle' : 'label'}
             color={foreground}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -15,12 +15,12 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   return (
     <Overlay position="center" onDismiss={onDismiss} style={styles.dialog}>
-      <Text variant="section" role="heading">
-        {title}
-      </Text>
-      <Text color="textSecondary" style={styles.message}>
-        {message}
-      </Text>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+        <Text variant="section" role="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </ScrollView>
       {children}
     </Overlay>
   );
@@ -30,10 +30,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '86%',
     maxWidth: 400,
+    maxHeight: '88%',
     alignSelf: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radius.lg,
   },
-  message: { marginBottom: spacing.md },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
   Animated,
   BackHandler,
@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 
 const ENTER_DURATION_MS = 180;
@@ -25,6 +26,7 @@ interface OverlayProps {
 /** A modal surface above a backdrop. Unlike a native modal, it lets iOS present a picker at once. */
 export function Overlay({ position, onDismiss, style, children }: OverlayProps) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const [opacity] = useState(() => new Animated.Value(0));
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
 
@@ -39,13 +41,15 @@ export function Overlay({ position, onDismiss, style, children }: OverlayProps) 
     return () => animation.stop();
   }, [opacity]);
 
+  // The newest subscription gets the press, so subscribing once keeps the top overlay first.
+  const dismissOverlay = useEffectEvent(onDismiss);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismissOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Portal>
@@ -54,7 +58,7 @@ export function Overlay({ position, onDismiss, style, children }: OverlayProps) 
         role="dialog"
         behavior="padding"
         onAccessibilityEscape={onDismiss}
-        style={[StyleSheet.absoluteFill, { justifyContent: position }]}
+        style={[StyleSheet.absoluteFill, { justifyContent: position, paddingTop: insets.top }]}
       >
         <Animated.View
           style={[StyleSheet.absoluteFill, { opacity, backgroundColor: colors.backdrop }]}

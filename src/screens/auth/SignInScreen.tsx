@@ -15,7 +15,7 @@ const credentialsSchema = z.object({ email: emailInput, password: z.string().min
 function SignInFields({ error }: { error: SignInError | null }) {
   const { t } = useTranslation();
   const submitForm = useSubmit();
-  const { runAction } = useAction();
+  const { isRunning, runAction } = useAction();
   return (
     <Panel style={styles.panel}>
       {error && (
@@ -37,7 +37,7 @@ function SignInFields({ error }: { error: SignInError | null }) {
         enterKeyHint="go"
         onSubmitEditing={() => runAction(submitForm)}
       />
-      <SubmitButton label={t('auth.signIn')} style={styles.button} />
+      <SubmitButton label={t('auth.signIn')} isBusy={isRunning} style={styles.button} />
     </Panel>
   );
 }
