@@ -6,6 +6,7 @@ import {
   type ContactSearchResult,
   type SearchCache,
 } from '../domain/contactSearch/ContactSearchIndex';
+import { memoizeByIdentity } from '../domain/memoizeByIdentity';
 import { sortContacts } from '../domain/sortContacts';
 import { useBoatsById } from './useBoats';
 import { useRecords, useRecordsById } from './useRecords';
@@ -16,6 +17,9 @@ const CONTACTS_PER_TASK = 100;
 
 // Entries are held weakly by their contact, so they are released with the signed-out user's store.
 const cachesByLanguage = new Map<string, SearchCache>();
+
+// The list and the pickers share one sorted array.
+const getSortedContacts = memoizeByIdentity(sortContacts);
 
 function useSearchCache(): SearchCache {
   const { t, i18n } = useTranslation();
@@ -40,14 +44,13 @@ function useBackgroundIndexing(index: ContactSearchIndex): void {
 
 /** Searches the cached contacts. An empty `query` returns all of them by name. */
 export function useContactSearch(query: string): ContactSearchResult {
-  const unsortedContacts = useRecords('contacts');
+  const contacts = getSortedContacts(useRecords('contacts'));
   const activitiesById = useRecordsById('activities');
   const linksById = useRecordsById('contactBoatLinks');
   const boatsById = useBoatsById();
   const country = useWorkgroupCountry();
   const cache = useSearchCache();
 
-  const contacts = useMemo(() => sortContacts(unsortedContacts), [unsortedContacts]);
   const index = useMemo(
     () =>
       new ContactSearchIndex({ contacts, activitiesById, linksById, boatsById, country }, cache),

@@ -1,8 +1,12 @@
-import { useMemo } from 'react';
+import type { ContactBoatLink } from '../domain/contactBoatLink';
 import { createOwnershipIndex, type OwnershipIndex } from '../domain/matching';
-import { useRecordsById } from './useRecords';
+import { memoizeByIdentity } from '../domain/memoizeByIdentity';
+import { useRecords } from './useRecords';
+
+const getOwnershipIndex = memoizeByIdentity((links: readonly ContactBoatLink[]) =>
+  createOwnershipIndex(links),
+);
 
 export function useOwnershipIndex(): OwnershipIndex {
-  const linksById = useRecordsById('contactBoatLinks');
-  return useMemo(() => createOwnershipIndex(linksById.values()), [linksById]);
+  return getOwnershipIndex(useRecords('contactBoatLinks'));
 }

@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useRef, useSyncExternalStore } from 'react';
 import { useSession } from '../context/SessionContext';
 import type { CollectionName, RecordOf } from '../domain/cachedCollections';
+import { memoizeByIdentity } from '../domain/memoizeByIdentity';
 import type { LocalStore, SyncStatus } from '../services/sync/LocalStore';
 
 /**
@@ -32,10 +33,13 @@ export function useRecordsById<Name extends CollectionName>(
   return useStoreValue(store => store.getRecords(name));
 }
 
-/** The records are in no particular order. */
+const listValues = memoizeByIdentity(
+  <Value>(valuesById: ReadonlyMap<string, Value>): readonly Value[] => [...valuesById.values()],
+);
+
+/** The records are in no particular order. Every caller receives the same array. */
 export function useRecords<Name extends CollectionName>(name: Name): readonly RecordOf<Name>[] {
-  const recordsById = useRecordsById(name);
-  return useMemo(() => [...recordsById.values()], [recordsById]);
+  return listValues(useRecordsById(name));
 }
 
 export function useRecord<Name extends CollectionName>(
@@ -53,15 +57,16 @@ export function useEditedRecord<Name extends CollectionName>(
   name: Name,
   id: string | undefined,
 ): RecordOf<Name> | undefined {
-  const currentRecord = useRecord(name, id);
-  const [initialRecord, setInitialRecord] = useState(currentRecord);
-  if (currentRecord && !initialRecord) setInitialRecord(currentRecord);
-  return initialRecord;
+  const editedRecordRef = useRef<RecordOf<Name>>(undefined);
+  return useStoreValue(store => {
+    if (id) editedRecordRef.current ??= store.getRecords(name).get(id);
+    return editedRecordRef.current;
+  });
 }
 
-/** False until the collection's first full load on this phone. */
-export function useIsLoaded(name: CollectionName): boolean {
-  return useStoreValue(store => store.isLoaded(name));
+/** False until each of the collections has had its first full load on this phone. */
+export function useIsLoaded(...names: CollectionName[]): boolean {
+  return useStoreValue(store => names.every(name => store.isLoaded(name)));
 }
 
 export function useSyncStatus(name: CollectionName, id: string): SyncStatus {

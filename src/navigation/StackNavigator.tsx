@@ -9,7 +9,6 @@ import { publishingScreens } from '../screens/publishing/publishingScreens';
 import { quotesScreens } from '../screens/quotes/quotesScreens';
 import { settingsScreens } from '../screens/settings/settingsScreens';
 import { showsScreens } from '../screens/shows/showsScreens';
-import { todayScreens } from '../screens/today/todayScreens';
 import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -28,7 +27,6 @@ export function StackNavigator() {
       {quotesScreens}
       {settingsScreens}
       {showsScreens}
-      {todayScreens}
     </RootStack.Navigator>
   );
 }

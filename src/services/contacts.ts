@@ -1,10 +1,36 @@
 import { getBoatTitle, type Boat } from '../domain/boat';
 import type { Contact, ContactInput } from '../domain/contact';
 import { getLinkId, type ContactBoatLink } from '../domain/contactBoatLink';
+import { listTags } from '../domain/contactTags';
+import { findDuplicates, getDuplicateKeys } from '../domain/duplicates';
 import { createRecord, deleteRecord, updateRecord } from './recordMutations';
 import type { Session } from './session/Session';
 import { diffFields } from './sync/diffFields';
 import type { Write } from './sync/mutation';
+
+function listCachedContacts({ sync }: Session): Contact[] {
+  return [...sync.store.getRecords('contacts').values()];
+}
+
+/** The workgroup's tags, the most frequent first. */
+export function listKnownTags(session: Session): string[] {
+  return listTags(listCachedContacts(session));
+}
+
+/** Returns a contact that `input` duplicates, unless it adds no key to those of `editedContact`. */
+export function findNewDuplicate(
+  session: Session,
+  input: ContactInput,
+  editedContact: Contact | undefined,
+): Contact | undefined {
+  const country =
+    session.sync.store.getRecords('workgroups').get(session.workgroupId)?.country ?? '';
+  const previousKeys = editedContact ? getDuplicateKeys(editedContact, country) : [];
+  if (getDuplicateKeys(input, country).every(key => previousKeys.includes(key))) return undefined;
+  return findDuplicates(input, listCachedContacts(session), country).find(
+    ({ id }) => id !== editedContact?.id,
+  );
+}
 
 /** Returns the new contact's id. */
 export async function createContact(session: Session, input: ContactInput): Promise<string> {
@@ -16,7 +42,7 @@ export async function createContact(session: Session, input: ContactInput): Prom
 export function updateContact(
   session: Session,
   contact: Contact,
-  fields: Partial<ContactInput & Pick<Contact, 'ownerUserId'>>,
+  fields: Partial<ContactInput & Pick<Contact, 'ownerUserId' | 'marketingConsentAt'>>,
 ): Promise<void> {
   return updateRecord(session, 'contacts', contact.name, contact, fields);
 }

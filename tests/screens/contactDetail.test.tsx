@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { adminFirestore } from '../../dev/adminFirestore';
 import type { ActivityType } from '../../src/domain/activity';
 import { EMPTY_HABITS, type Contact } from '../../src/domain/contact';
+import { createDevice } from '../support/devices';
 import {
   createActivity,
   createAdmin,
@@ -11,7 +12,7 @@ import {
   createMember,
   fetchServerRecords,
 } from '../support/factories';
-import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { fillField, launchApp, pressButton, renderApp } from '../support/renderApp';
 import { silenceWarnings } from '../support/silenceWarnings';
 import { waitUntil } from '../support/waitUntil';
 
@@ -81,6 +82,17 @@ describe('actions', () => {
     await waitForRecords('contacts', [{ ownerUserId: colleague.id }]);
   });
 
+  it('removes the marketing consent', async () => {
+    const { openContact, waitForRecords } = await createFixture({ marketingConsentAt: Date.now() });
+    await openContact();
+
+    await pressButton('More actions');
+    await pressButton('Remove marketing consent');
+    await pressButton('Continue');
+
+    await waitForRecords('contacts', [{ marketingConsentAt: null }]);
+  });
+
   it('deletes the contact with its activities, and keeps its card without the link', async () => {
     const { user, contactId, openContact, waitForRecords } = await createFixture();
     await Promise.all([createCard(user, { contactId }), createActivity(user, { contactId })]);
@@ -106,6 +118,24 @@ describe('boats', () => {
 
     expect(await screen.findByText('Prestige 420')).toBeOnTheScreen();
     expect(screen.queryByText('Prestige 520')).not.toBeOnTheScreen();
+  });
+
+  it('does not report that no boat fits before the boats have loaded', async () => {
+    const { user, contactId } = await createFixture({
+      habits: { ...EMPTY_HABITS, budgetMax: 250_000 },
+    });
+    const device = createDevice();
+    await device.signIn(user);
+    await device.sessionManager.dispose();
+    await device.storage.removeMany(
+      [...device.storage.entries.keys()].filter(key => key.includes('/boats/')),
+    );
+    device.isOnline.setValue(false);
+
+    launchApp(device, { name: 'ContactDetail', params: { contactId } });
+
+    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^No available boat fits/)).not.toBeOnTheScreen();
   });
 
   it('links and unlinks a boat', async () => {

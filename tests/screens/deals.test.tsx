@@ -65,6 +65,20 @@ describe('cards', () => {
     );
   });
 
+  it('lets the first contact be added from the contact picker', async () => {
+    await renderApp(await createAdmin(), { name: 'CardEditor', params: {} });
+    await pressButton('Contact');
+
+    await pressButton('Add contact');
+    await fillField('Name', 'Marco Rossi');
+    await pressButton('Save');
+    await screen.findByRole('heading', { name: 'Marco Rossi' });
+    await pressButton('Back');
+    await pressButton('Marco Rossi');
+
+    expect(await screen.findByRole('button', { name: 'Contact, Marco Rossi' })).toBeOnTheScreen();
+  });
+
   it('shows an error beside an empty title', async () => {
     await renderApp(await createAdmin(), { name: 'CardEditor', params: {} });
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { TEST_PASSWORD } from '../../dev/seed/accounts';
+import { writeChatValue } from '../../src/services/chat/chatStorage';
+import { createChat } from '../support/chat';
 import { createDevice } from '../support/devices';
 import {
   createAdmin,
@@ -129,6 +131,28 @@ describe('with an unsent edit', () => {
       await screen.findByText('1 change hasn’t been sent yet and will be lost.'),
     ).toBeOnTheScreen();
   });
+});
+
+it('warns of an unsent chat message before signing out', async () => {
+  const { user, conversationId } = await createChat();
+  const device = createDevice();
+  const entry = {
+    id: 'message',
+    conversationId,
+    text: 'Call me',
+    file: null,
+    createdAt: 0,
+    status: 'failed',
+  };
+  writeChatValue(await device.signIn(user), 'outbox', [entry]);
+  await device.sessionManager.dispose();
+  launchApp(device, SETTINGS_ROUTE);
+
+  await pressButton('Sign out');
+
+  expect(
+    await screen.findByText('1 change hasn’t been sent yet and will be lost.'),
+  ).toBeOnTheScreen();
 });
 
 it('returns to sign-in with empty storage after sign-out', async () => {

@@ -4,6 +4,7 @@ import { useContactSearch } from '../../hooks/useContactSearch';
 import { useRecordsById } from '../../hooks/useRecords';
 import { PickerField, type PickerFieldProps, type PickerSheetProps } from '../form';
 import { Avatar, BottomSheet, PickerList } from '../ui';
+import { NoContactsState } from './NoContactsState';
 import { useContactSubtitle } from './useContactSubtitle';
 
 function ContactPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) {
@@ -11,6 +12,7 @@ function ContactPickerList({ selectedValue, onSelect, onClose }: PickerSheetProp
   const getSubtitle = useContactSubtitle();
   const [query, setQuery] = useState('');
   const { contacts, getExcerpts } = useContactSearch(query);
+  if (query === '' && contacts.length === 0) return <NoContactsState />;
   return (
     <PickerList
       items={contacts}

@@ -368,7 +368,7 @@ export const common = {
     fr: 'Abandonner les modifications ?',
     de: 'Änderungen verwerfen?',
     es: '¿Descartar los cambios?',
-    ru: 'Выйти без сохранения?',
+    ru: 'Не сохранять изменения?',
     nl: 'Wijzigingen verwerpen?',
   },
   discardMessage: {
@@ -386,7 +386,7 @@ export const common = {
     fr: 'Continuer la saisie',
     de: 'Weiter bearbeiten',
     es: 'Seguir editando',
-    ru: 'Продолжить',
+    ru: 'Вернуться к вводу',
     nl: 'Verder bewerken',
   },
   pending: {

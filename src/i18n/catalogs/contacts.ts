@@ -236,6 +236,24 @@ export const contacts = {
     ru: 'Согласие на рассылку',
     nl: 'Marketingtoestemming',
   },
+  withdrawConsent: {
+    en: 'Remove marketing consent',
+    it: 'Revoca il consenso marketing',
+    fr: 'Retirer le consentement marketing',
+    de: 'Werbeeinwilligung entfernen',
+    es: 'Retirar el consentimiento comercial',
+    ru: 'Отозвать согласие на рассылку',
+    nl: 'Marketingtoestemming intrekken',
+  },
+  withdrawConsentMessage: {
+    en: '{{name}} will no longer be marked as agreeing to marketing. You can’t undo this.',
+    it: 'Il consenso di {{name}} non risulterà più. L’azione non si può annullare.',
+    fr: 'Le consentement de {{name}} ne sera plus enregistré. Cette action est définitive.',
+    de: 'Für {{name}} ist dann keine Einwilligung mehr vermerkt. Das lässt sich nicht rückgängig machen.',
+    es: 'El consentimiento de {{name}} dejará de constar. No se puede deshacer.',
+    ru: 'У контакта {{name}} больше не будет отметки о согласии. Отменить это нельзя.',
+    nl: 'Bij {{name}} staat dan geen toestemming meer. Dit kan niet ongedaan worden gemaakt.',
+  },
   habits: {
     en: 'Boating habits',
     it: 'Abitudini nautiche',
@@ -468,7 +486,7 @@ export const contacts = {
     de: '{{name}} betreut dann diesen Kontakt, und Sie können ihn nicht mehr bearbeiten.',
     es: '{{name}} gestionará este contacto y ya no podrás editarlo.',
     ru: 'Контакт будет вести {{name}}, а вы больше не сможете его изменять.',
-    nl: '{{name}} gaat dit contact beheren en u kunt het niet meer bewerken.',
+    nl: '{{name}} gaat dit contact beheren en je kunt het niet meer bewerken.',
   },
   handOverConfirm: {
     en: 'Hand over',
@@ -567,7 +585,7 @@ export const contacts = {
     de: 'Ihr Team kann diesen Text lesen und durchsuchen.',
     es: 'Tu equipo puede leer y buscar este texto.',
     ru: 'Команда увидит этот текст и найдёт его поиском.',
-    nl: 'Uw team kan dit lezen en doorzoeken.',
+    nl: 'Je team kan dit lezen en doorzoeken.',
   },
   noteSaved: {
     en: 'Note saved',
@@ -612,7 +630,7 @@ export const contacts = {
     de: 'Website-Besuche und Phasenwechsel erscheinen, sobald Sie online sind.',
     es: 'Las visitas web y los cambios de etapa aparecen con conexión.',
     ru: 'Посещения сайта и смены этапов видны при подключении к сети.',
-    nl: 'Websitebezoeken en fasewijzigingen verschijnen zodra u online bent.',
+    nl: 'Websitebezoeken en fasewijzigingen verschijnen zodra je online bent.',
   },
   'activity.call': {
     en: 'Phone call',
@@ -756,6 +774,6 @@ export const contacts = {
     de: 'Die Übersetzung ist nicht eingerichtet. Fragen Sie Ihren Administrator.',
     es: 'La traducción no está configurada. Consulta a tu administrador.',
     ru: 'Перевод не настроен. Обратитесь к администратору.',
-    nl: 'Vertalen is niet ingesteld. Vraag het uw beheerder.',
+    nl: 'Vertalen is niet ingesteld. Vraag het je beheerder.',
   },
 } satisfies Catalog;

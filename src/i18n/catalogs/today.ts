@@ -28,15 +28,6 @@ export const today = {
     ru: 'Добрый вечер, {{name}}',
     nl: 'Goedenavond, {{name}}',
   },
-  settings: {
-    en: 'Settings',
-    it: 'Impostazioni',
-    fr: 'Réglages',
-    de: 'Einstellungen',
-    es: 'Ajustes',
-    ru: 'Настройки',
-    nl: 'Instellingen',
-  },
   suggestions: {
     en: 'Worth a call',
     it: 'Da chiamare',
@@ -62,7 +53,7 @@ export const today = {
     de: 'Gerade steht kein Anruf an. Vorschläge stammen aus den Kontakten, die Sie betreuen.',
     es: 'Nadie a quien llamar ahora. Las sugerencias salen de los contactos que gestionas.',
     ru: 'Сейчас звонить некому. Подсказки строятся по вашим контактам.',
-    nl: 'Nu niemand om te bellen. Suggesties komen uit de contacten die u beheert.',
+    nl: 'Nu niemand om te bellen. Suggesties komen uit de contacten die je beheert.',
   },
   refreshFailed: {
     en: 'Couldn’t update these suggestions.',
@@ -191,7 +182,7 @@ export const today = {
     de: 'In den nächsten 7 Tagen ist keiner Ihrer Deals fällig.',
     es: 'Ninguna de tus ventas vence en los próximos 7 días.',
     ru: 'В ближайшие 7 дней сроков по вашим сделкам нет.',
-    nl: 'Geen van uw deals heeft een deadline in de komende 7 dagen.',
+    nl: 'Geen van je deals heeft een deadline in de komende 7 dagen.',
   },
   enquiries: {
     en: 'New enquiries',

@@ -11,7 +11,6 @@ import type { PublishingRoutes } from './publishing';
 import type { QuotesRoutes } from './quotes';
 import type { SettingsRoutes } from './settings';
 import type { ShowsRoutes } from './shows';
-import type { TodayRoutes } from './today';
 
 export type TabParamList = {
   Today: undefined;
@@ -34,8 +33,7 @@ export type RootStackParamList = {
   PublishingRoutes &
   QuotesRoutes &
   SettingsRoutes &
-  ShowsRoutes &
-  TodayRoutes;
+  ShowsRoutes;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PreviewSection } from '../../components/sections/PreviewSection';
@@ -23,6 +24,9 @@ import { OwnerControls } from './OwnerControls';
 import { TimelineFooter } from './TimelineFooter';
 import { useTimeline } from './useTimeline';
 
+/** The scroll offset at which the contact's name has left the screen. */
+const HEADING_HEIGHT = 56;
+
 export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
   const { t } = useTranslation();
   const { userId } = useSession();
@@ -30,12 +34,13 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
   const contact = useRecord('contacts', contactId);
   const openCards = useOpenCards().filter(card => card.contactId === contactId);
   const timeline = useTimeline(contactId);
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
   if (!contact) return <MissingRecordScreen collection="contacts" />;
 
   const isOwner = contact.ownerUserId === userId;
   return (
     <Screen>
-      <StackHeader>
+      <StackHeader title={isHeadingVisible ? undefined : contact.name}>
         {isOwner && <OwnerControls contact={contact} />}
         <ReassignButton
           record={{ collection: 'contacts', id: contactId }}
@@ -46,6 +51,7 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
       <ScreenList
         data={timeline.activities}
         keyExtractor={activity => activity.id}
+        onScroll={event => setIsHeadingVisible(event.nativeEvent.contentOffset.y < HEADING_HEIGHT)}
         ListHeaderComponent={
           <Stack gap="lg" style={styles.header}>
             <ContactHeading contact={contact} />

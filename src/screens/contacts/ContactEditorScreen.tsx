@@ -1,29 +1,28 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { Banner } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { EMPTY_CONTACT_INPUT, type ContactInput } from '../../domain/contact';
+import { EMPTY_CONTACT_INPUT, type Contact, type ContactInput } from '../../domain/contact';
 import { createContactFormSchema, createContactFormValues } from '../../domain/contactForm';
 import { useEditedRecord, useIsLoaded } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { createContact, updateContact } from '../../services/contacts';
+import { createContact, listKnownTags, updateContact } from '../../services/contacts';
 import { ContactFields } from './ContactFields';
 import { useDuplicateWarning } from './useDuplicateWarning';
-import { useTags } from './useTags';
 
-export function ContactEditorScreen({ route, navigation }: ScreenProps<'ContactEditor'>) {
+interface ContactFormProps extends Pick<ScreenProps<'ContactEditor'>, 'navigation'> {
+  contact: Contact | undefined;
+}
+
+/** Subscribes to no collection, so that a save does not render the form again before it closes. */
+function ContactForm({ contact, navigation }: ContactFormProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const contact = useEditedRecord('contacts', route.params.contactId);
-  const knownTags = useTags();
+  const [knownTags] = useState(() => listKnownTags(session));
   const schema = useMemo(() => createContactFormSchema(knownTags), [knownTags]);
   const { duplicate, confirmSave } = useDuplicateWarning(contact);
-  // The duplicate warning needs the existing contacts.
-  const isLoaded = useIsLoaded('contacts');
-  if (!isLoaded || (route.params.contactId && !contact))
-    return <MissingRecordScreen collection="contacts" />;
 
   async function saveContact(input: ContactInput) {
     if (!(await confirmSave(input))) return;
@@ -55,4 +54,13 @@ export function ContactEditorScreen({ route, navigation }: ScreenProps<'ContactE
       <ContactFields contact={contact} knownTags={knownTags} />
     </FormScreen>
   );
+}
+
+export function ContactEditorScreen({ route, navigation }: ScreenProps<'ContactEditor'>) {
+  const contact = useEditedRecord('contacts', route.params.contactId);
+  // The tag suggestions and the duplicate warning need the existing contacts.
+  const isLoaded = useIsLoaded('contacts');
+  if (!isLoaded || (route.params.contactId && !contact))
+    return <MissingRecordScreen collection="contacts" />;
+  return <ContactForm contact={contact} navigation={navigation} />;
 }

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactSubtitle } from '../../components/contacts/useContactSubtitle';
+import { CacheLoadState } from '../../components/sync/CacheLoadState';
 import {
   Chip,
   ChipBar,
@@ -12,13 +13,23 @@ import {
   SearchField,
 } from '../../components/ui';
 import type { Contact } from '../../domain/contact';
+import { listTags } from '../../domain/contactTags';
 import { useContactSearch } from '../../hooks/useContactSearch';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLoaded, useRecords } from '../../hooks/useRecords';
 import { ContactRow } from './ContactRow';
-import { useTags } from './useTags';
 
 /** A rarer tag is found by typing it. */
 const MAX_TAG_CHIP_COUNT = 30;
+
+function NoMatchingContacts() {
+  // The search also covers notes and linked boats, which load after the contacts.
+  return useIsLoaded('boats', 'contactBoatLinks', 'activities') ? (
+    <NoResultsState />
+  ) : (
+    <CacheLoadState />
+  );
+}
 
 export function ContactList() {
   const { t } = useTranslation();
@@ -27,7 +38,8 @@ export function ContactList() {
   const listRef = useRef<FlashListRef<Contact>>(null);
   const [query, setQuery] = useState('');
   const [selectedTag, setSelectedTag] = useState<string>();
-  const tags = useTags().slice(0, MAX_TAG_CHIP_COUNT);
+  const allContacts = useRecords('contacts');
+  const tags = useMemo(() => listTags(allContacts).slice(0, MAX_TAG_CHIP_COUNT), [allContacts]);
   // The selected tag disappears when its last contact loses it.
   const activeTag = tags.find(tag => tag === selectedTag);
   const { contacts, getExcerpts } = useContactSearch(query);
@@ -63,7 +75,7 @@ export function ContactList() {
         </ChipBar>
       )}
       {results.length === 0 ? (
-        <NoResultsState />
+        <NoMatchingContacts />
       ) : (
         <ScreenList
           ref={listRef}

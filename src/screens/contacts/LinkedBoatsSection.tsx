@@ -12,7 +12,7 @@ import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import type { Contact } from '../../domain/contact';
 import { getLinkId } from '../../domain/contactBoatLink';
 import { listLinkedBoats } from '../../domain/linkedBoats';
-import { useBoatsById } from '../../hooks/useBoats';
+import { useBoat, useBoatsById } from '../../hooks/useBoats';
 import { useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import { linkBoat, unlinkBoat } from '../../services/contacts';
@@ -35,6 +35,7 @@ export function LinkedBoatsSection({ contact }: { contact: Contact }) {
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickedBoatId, setPickedBoatId] = useState<string | null>(null);
+  const pickedBoat = useBoat(pickedBoatId);
 
   async function confirmUnlink(boat: Boat) {
     const isConfirmed = await requestConfirmation({
@@ -85,15 +86,15 @@ export function LinkedBoatsSection({ contact }: { contact: Contact }) {
         onSelect={setPickedBoatId}
         onClose={() => setIsPickerOpen(false)}
       />
-      {pickedBoatId !== null && (
+      {pickedBoat && (
         <ActionSheet
           isOpen
-          title={contact.name}
+          title={joinDetails(contact.name, getBoatTitle(pickedBoat))}
           onClose={() => setPickedBoatId(null)}
           actions={LINK_KINDS.map(({ kind, icon }) => ({
             icon,
             title: t(`contacts.link.${kind}`),
-            onPress: () => linkBoat(session, contact, pickedBoatId, kind),
+            onPress: () => linkBoat(session, contact, pickedBoat.id, kind),
           }))}
         />
       )}

@@ -6,13 +6,15 @@ import { BoatImage, BoatThumbnail } from '../../components/boats/BoatImage';
 import { EmptySection } from '../../components/sections/EmptySection';
 import { PreviewSection } from '../../components/sections/PreviewSection';
 import { NetworkBadge } from '../../components/marketplace/NetworkBadge';
-import { Banner, ListRow, Panel, Stack, Text, Touchable } from '../../components/ui';
+import { CacheSectionLoadState } from '../../components/sync/CacheLoadState';
+import { Banner, ListRow, Panel, Section, Stack, Text, Touchable } from '../../components/ui';
 import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import type { Contact } from '../../domain/contact';
 import { findMatchingBoats, hasMatchCriteria } from '../../domain/matching';
 import { useBoats } from '../../hooks/useBoats';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwnershipIndex } from '../../hooks/useOwnershipIndex';
+import { useIsLoaded } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme/tokens';
 
@@ -28,6 +30,14 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
     () => findMatchingBoats(contact, boats, ownership).sort((a, b) => b.createdAt - a.createdAt),
     [contact, boats, ownership],
   );
+  if (!useIsLoaded('boats', 'contactBoatLinks', 'networkOffers')) {
+    return (
+      <Section title={t('contacts.matches')}>
+        <CacheSectionLoadState />
+      </Section>
+    );
+  }
+
   const hasCriteria = hasMatchCriteria(contact.habits);
   const getPriceText = ({ priceEur }: Boat) => (priceEur === null ? '–' : formatPrice(priceEur));
   const openBoat = (boat: Boat) => navigation.navigate('BoatDetail', { boatId: boat.id });
@@ -51,6 +61,7 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
             getPriceText(boat),
           )}
           leading={<BoatThumbnail url={getCoverUrl(boat)} />}
+          trailing={<NetworkBadge boat={boat} />}
           hasChevron
           onPress={() => openBoat(boat)}
         />

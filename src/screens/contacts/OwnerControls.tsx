@@ -30,6 +30,16 @@ export function OwnerControls({ contact }: { contact: Contact }) {
     if (isConfirmed) await updateContact(session, contact, { ownerUserId });
   }
 
+  async function withdrawConsent() {
+    const isConfirmed = await requestConfirmation({
+      title: t('contacts.withdrawConsent'),
+      message: t('contacts.withdrawConsentMessage', { name: contact.name }),
+      confirmLabel: t('common.continue'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await updateContact(session, contact, { marketingConsentAt: null });
+  }
+
   const confirmAndDelete = () =>
     deleteAndClose(contact.name, t('contacts.deleteMessage'), () =>
       deleteContact(session, contact),
@@ -56,6 +66,11 @@ export function OwnerControls({ contact }: { contact: Contact }) {
             icon: 'swap-horizontal',
             title: t('contacts.handOver'),
             onPress: () => setOpenSheet('members'),
+          },
+          contact.marketingConsentAt !== null && {
+            icon: 'notifications-off-outline',
+            title: t('contacts.withdrawConsent'),
+            onPress: withdrawConsent,
           },
           {
             icon: 'trash-outline',

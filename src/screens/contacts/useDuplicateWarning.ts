@@ -1,25 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../context/FeedbackContext';
+import { useSession } from '../../context/SessionContext';
 import type { Contact, ContactInput } from '../../domain/contact';
-import { findDuplicates, getDuplicateKeys } from '../../domain/duplicates';
-import { useRecords } from '../../hooks/useRecords';
-import { useWorkgroupCountry } from '../../hooks/useWorkgroupCountry';
+import { findNewDuplicate } from '../../services/contacts';
 
 /** `confirmSave` asks before a save that adds a duplicate; `duplicate` is the last one declined. */
 export function useDuplicateWarning(editedContact: Contact | undefined) {
   const { t } = useTranslation();
+  const session = useSession();
   const requestConfirmation = useConfirmation();
-  const contacts = useRecords('contacts');
-  const country = useWorkgroupCountry();
   const [duplicate, setDuplicate] = useState<Contact>();
 
   async function confirmSave(input: ContactInput): Promise<boolean> {
-    const previousKeys = editedContact ? getDuplicateKeys(editedContact, country) : [];
-    if (getDuplicateKeys(input, country).every(key => previousKeys.includes(key))) return true;
-    const match = findDuplicates(input, contacts, country).find(
-      ({ id }) => id !== editedContact?.id,
-    );
+    const match = findNewDuplicate(session, input, editedContact);
     if (!match) return true;
 
     const isConfirmed = await requestConfirmation({

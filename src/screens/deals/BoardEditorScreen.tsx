@@ -7,7 +7,7 @@ import { boardInputSchema, type Board, type BoardInput } from '../../domain/boar
 import { createDefaultBoard } from '../../domain/defaultBoard';
 import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useFormat } from '../../hooks/useFormat';
-import { useEditedRecord, useRecords } from '../../hooks/useRecords';
+import { useEditedRecord, useIsLoaded, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { createBoard, deleteBoard, updateBoard } from '../../services/boards';
 import { ColumnListField } from './ColumnListField';
@@ -33,7 +33,10 @@ export function BoardEditorScreen({ route, navigation }: ScreenProps<'BoardEdito
   const { locale } = useFormat();
   const session = useSession();
   const board = useEditedRecord('boards', route.params.boardId);
-  if (route.params.boardId && !board) return <MissingRecordScreen collection="boards" />;
+  // Whether a board or a column can be deleted depends on its cards.
+  const areCardsLoaded = useIsLoaded('cards');
+  if (route.params.boardId && !(board && areCardsLoaded))
+    return <MissingRecordScreen collection="cards" />;
 
   async function saveBoard(input: BoardInput) {
     if (board) {

@@ -19,7 +19,7 @@ import { useBoardSummary } from './useBoardSummary';
 export function BoardListScreen({ navigation }: ScreenProps<'BoardList'>) {
   const { t } = useTranslation();
   const boards = useBoards();
-  const isLoaded = useIsLoaded('boards');
+  const isLoaded = useIsLoaded('boards', 'cards');
   const summarizeBoard = useBoardSummary();
   return (
     <Screen>

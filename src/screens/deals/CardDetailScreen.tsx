@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BoatThumbnail } from '../../components/boats/BoatImage';
+import { DeadlineBadge } from '../../components/deals/DeadlineBadge';
 import { ReassignButton } from '../../components/members/ReassignButton';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -26,6 +27,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import { resolveColumn } from '../../domain/board';
 import { getBoatTitle, getCoverUrl } from '../../domain/boat';
+import { isCardOpen } from '../../domain/card';
 import { useBoat } from '../../hooks/useBoats';
 import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { useFormat } from '../../hooks/useFormat';
@@ -87,6 +89,9 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
           <Inline wrap>
             <Badge tone={TERMINAL_STYLES[column.terminal].tone} label={column.name} />
             <PriorityBadge priority={card.priority} />
+            {isCardOpen(card, board) && card.deadline !== null && (
+              <DeadlineBadge deadline={card.deadline} />
+            )}
             <SyncBadge collection="cards" id={card.id} />
           </Inline>
         </Stack>

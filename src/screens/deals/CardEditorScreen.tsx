@@ -5,6 +5,7 @@ import { ContactField } from '../../components/contacts/ContactPicker';
 import { ChoiceField, DateField, FormScreen, PriceField, TextField } from '../../components/form';
 import { MemberField } from '../../components/members/MemberPicker';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
+import { Screen, StackHeader } from '../../components/ui';
 import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { resolveColumn } from '../../domain/board';
@@ -15,6 +16,7 @@ import { useBoat } from '../../hooks/useBoats';
 import { useEditedRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { createCard, updateCard } from '../../services/cards';
+import { NoBoardState } from './NoBoardState';
 
 const newCardSchema = cardInputSchema.extend({ boardId: z.string() });
 
@@ -45,7 +47,14 @@ function NewCardForm({ route: { params }, navigation }: ScreenProps<'CardEditor'
   const boards = useBoards();
   const boat = useBoat(params.boatId);
   const [firstBoard] = boards;
-  if (!firstBoard) return <MissingRecordScreen collection="boards" />;
+  if (!firstBoard) {
+    return (
+      <Screen>
+        <StackHeader title={t('deals.newDeal')} />
+        <NoBoardState />
+      </Screen>
+    );
+  }
 
   const findBoard = (boardId?: string) => boards.find(({ id }) => id === boardId) ?? firstBoard;
   const initialValues: z.input<typeof newCardSchema> = {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CacheSectionLoadState } from '../../components/sync/CacheLoadState';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
@@ -10,10 +11,25 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { isActiveAdmin, listInactiveReasons } from '../../domain/user';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useIsLoaded, useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { MemberActions } from './MemberActions';
 import { MemberSummary } from './MemberSummary';
+
+function RecordCounts({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const contacts = useRecords('contacts').filter(contact => contact.ownerUserId === userId);
+  const cards = useRecords('cards').filter(card => card.ownerUserId === userId);
+  const boats = useRecords('boats').filter(boat => boat.listerUserId === userId);
+  if (!useIsLoaded('contacts', 'cards', 'boats')) return <CacheSectionLoadState />;
+  return (
+    <Inline>
+      <FigureTile value={contacts.length} label={t('common.contacts')} />
+      <FigureTile value={cards.length} label={t('common.deals')} />
+      <FigureTile value={boats.length} label={t('common.boats')} />
+    </Inline>
+  );
+}
 
 export function MemberDetailScreen({
   route: {
@@ -25,11 +41,6 @@ export function MemberDetailScreen({
   const isLastAdmin = useRecords('users')
     .filter(isActiveAdmin)
     .every(admin => admin.id === userId);
-  const contactCount = useRecords('contacts').filter(
-    contact => contact.ownerUserId === userId,
-  ).length;
-  const cardCount = useRecords('cards').filter(card => card.ownerUserId === userId).length;
-  const boatCount = useRecords('boats').filter(boat => boat.listerUserId === userId).length;
   if (!member) return <MissingRecordScreen collection="users" />;
   const isDeactivated = listInactiveReasons(member).includes('operator');
 
@@ -39,11 +50,7 @@ export function MemberDetailScreen({
       <OfflineBanner message={t('settings.membersOffline')} />
       <ScreenContent>
         <MemberSummary member={member} />
-        <Inline>
-          <FigureTile value={contactCount} label={t('common.contacts')} />
-          <FigureTile value={cardCount} label={t('common.deals')} />
-          <FigureTile value={boatCount} label={t('common.boats')} />
-        </Inline>
+        <RecordCounts userId={userId} />
         {isLastAdmin && <Banner tone="info" message={t('settings.lastAdminHint')} />}
         {isDeactivated && <Banner tone="info" message={t('settings.deactivatedHint')} />}
         <MemberActions member={member} canChangeAccess={!isLastAdmin && !isDeactivated} />

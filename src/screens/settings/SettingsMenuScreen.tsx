@@ -13,6 +13,7 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
+import { useOutbox } from '../../context/ChatContext';
 import { useConfirmation } from '../../context/FeedbackContext';
 import { usePhotoUploadQueue } from '../../context/PhotoUploadContext';
 import { useSession, useSessionManager } from '../../context/SessionContext';
@@ -33,9 +34,10 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
   const requestConfirmation = useConfirmation();
   const unsentCount = useUnsentMutations().length;
   const uploadCount = useObservable(usePhotoUploadQueue().uploads).length;
+  const messageCount = useObservable(useOutbox().entries).length;
 
   async function confirmSignOut() {
-    const count = unsentCount + uploadCount;
+    const count = unsentCount + uploadCount + messageCount;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       message: count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage'),

@@ -2,31 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionTile, Inline } from '../../components/ui';
 
+const SHORTCUTS = [
+  { name: 'quotes', icon: 'document-text-outline', routeName: 'QuoteList' },
+  { name: 'marketplace', icon: 'globe-outline', routeName: 'Marketplace' },
+  { name: 'berths', icon: 'location-outline', routeName: 'BerthList' },
+  { name: 'shows', icon: 'flag-outline', routeName: 'ShowList' },
+] as const;
+
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Inline gap="xs">
-      <ActionTile
-        icon="document-text-outline"
-        label={t('today.shortcut.quotes')}
-        onPress={() => navigation.navigate('QuoteList')}
-      />
-      <ActionTile
-        icon="globe-outline"
-        label={t('today.shortcut.marketplace')}
-        onPress={() => navigation.navigate('Marketplace')}
-      />
-      <ActionTile
-        icon="location-outline"
-        label={t('today.shortcut.berths')}
-        onPress={() => navigation.navigate('BerthList')}
-      />
-      <ActionTile
-        icon="flag-outline"
-        label={t('today.shortcut.shows')}
-        onPress={() => navigation.navigate('ShowList')}
-      />
+      {SHORTCUTS.map(({ name, icon, routeName }) => (
+        <ActionTile
+          key={name}
+          icon={icon}
+          label={t(`today.shortcut.${name}`)}
+          minLabelWidth={58}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
     </Inline>
   );
 }

@@ -33,7 +33,7 @@ export function TodayHeader({ now }: { now: number }) {
         </>
       }
     >
-      <Touchable label={t('today.settings')} onPress={() => navigation.navigate('Settings')}>
+      <Touchable label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
         <Avatar name={name} size={MIN_TOUCH_SIZE} isFilled />
       </Touchable>
     </TabHeader>

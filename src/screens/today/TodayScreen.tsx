@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Screen, ScreenContent } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { listDueCards, listOpenEnquiries } from '../../domain/agenda';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOpenCards } from '../../hooks/useOpenCards';
 import { useIsLoaded, useRecordsById } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -15,7 +16,6 @@ import { EnquiryRow } from './EnquiryRow';
 import { Shortcuts } from './Shortcuts';
 import { SuggestionsSection } from './SuggestionsSection';
 import { TodayHeader } from './TodayHeader';
-import { useCurrentTime } from './useCurrentTime';
 import { useRecentActivities } from './useRecentActivities';
 
 function DeadlinesSection() {
@@ -68,12 +68,7 @@ function EnquiriesSection({ now }: { now: number }) {
 
 export function TodayScreen() {
   const now = useCurrentTime();
-  const isLoaded = [
-    useIsLoaded('contacts'),
-    useIsLoaded('boards'),
-    useIsLoaded('cards'),
-    useIsLoaded('activities'),
-  ].every(Boolean);
+  const isLoaded = useIsLoaded('contacts', 'boards', 'cards', 'activities');
   return (
     <Screen>
       <TodayHeader now={now} />

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { wasCalledOn } from '../../domain/agenda';
 import type { CallSuggestion } from '../../domain/callSuggestions';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useRecordsById } from '../../hooks/useRecords';
 import { useFetch } from '../../hooks/useRemoteData';
 import { useToday } from '../../hooks/useToday';
@@ -41,15 +41,12 @@ function useLastResult(fetchedSuggestions: CallSuggestion[] | null): CallSuggest
 /** Calls `reload` when the screen or the app returns, and when `revision` changes on screen. */
 function useRefresh(revision: string, reload: () => void): void {
   const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
   const isInitialRender = useRef(true);
   useEffect(() => {
-    if (isFocused && !isInitialRender.current) reload();
+    if (isVisible && !isInitialRender.current) reload();
     isInitialRender.current = false;
-    const subscription = AppState.addEventListener('change', state => {
-      if (isFocused && state === 'active') reload();
-    });
-    return () => subscription.remove();
-  }, [isFocused, revision, reload]);
+  }, [isVisible, revision, reload]);
 }
 
 /** `suggestions` is null while this phone has no result, not even a stored one. */

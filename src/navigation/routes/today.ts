@@ -1,1 +1,0 @@
-export type TodayRoutes = Record<never, never>;
