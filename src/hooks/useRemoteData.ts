@@ -45,20 +45,29 @@ export function useSubscription<Data>(subscribe: Subscribe<Data>): RemoteData<Da
     : { status: 'offline', reload };
 }
 
-/** Fetches on mount, on reconnect and on `reload`. Memoize `fetchData`. */
-export function useFetch<Data>(fetchData: () => Promise<Data>): RemoteData<Data> {
+/**
+ * Fetches on mount, on reconnect and on `reload`. Memoize `fetchData`, or pass null to remain in
+ * the loading state. A request starts once `fetchData` has been unchanged for `debounceMs`.
+ */
+export function useFetch<Data>(
+  fetchData: (() => Promise<Data>) | null,
+  debounceMs = 0,
+): RemoteData<Data> {
   const subscribe = useCallback<Subscribe<Data>>(
     (onData, onError) => {
       let isCancelled = false;
-      fetchData().then(
-        data => isCancelled || onData(data),
-        error => isCancelled || onError(error),
-      );
+      const timer = setTimeout(() => {
+        fetchData?.().then(
+          data => isCancelled || onData(data),
+          error => isCancelled || onError(error),
+        );
+      }, debounceMs);
       return () => {
         isCancelled = true;
+        clearTimeout(timer);
       };
     },
-    [fetchData],
+    [fetchData, debounceMs],
   );
   return useSubscription(subscribe);
 }

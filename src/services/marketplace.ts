@@ -87,20 +87,14 @@ export function fetchLister(session: Session, item: MarketplaceItem) {
   return callFunction(session, getMarketplaceListerContract, item);
 }
 
-export async function setNetworkOffer(
-  session: Session,
-  boat: Boat,
-  isOffered: boolean,
-): Promise<void> {
+/** Returns the offer's id. */
+export function createNetworkOffer(session: Session, boat: Boat): Promise<string> {
+  const fields = { boatId: boat.id, boat: createOfferedBoat(boat) };
   const offerId = getNetworkOfferId(session.workgroupId, boat.id);
-  const title = getBoatTitle(boat);
-  if (isOffered)
-    await createRecord(
-      session,
-      'networkOffers',
-      title,
-      { boatId: boat.id, boat: createOfferedBoat(boat) },
-      offerId,
-    );
-  else await deleteRecord(session, 'networkOffers', title, offerId);
+  return createRecord(session, 'networkOffers', getBoatTitle(boat), fields, offerId);
+}
+
+export function deleteNetworkOffer(session: Session, boat: Boat): Promise<void> {
+  const offerId = getNetworkOfferId(session.workgroupId, boat.id);
+  return deleteRecord(session, 'networkOffers', getBoatTitle(boat), offerId);
 }

@@ -5,22 +5,17 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { LoadState, Stack } from '../ui';
 
-/** Fills its parent with a local or remote PDF. */
+/** Fills its parent with a local or remote PDF. `uri` must not change while it is mounted. */
 export function PdfPreview({ uri }: { uri: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { PdfView } = useAdapters();
-  const [result, setResult] = useState<{ uri: string; status: 'loaded' | 'error' } | null>(null);
-  const status = result?.uri === uri ? result.status : 'loading';
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'error'>('loading');
 
-  if (status === 'error') return <LoadState status="error" onRetry={() => setResult(null)} />;
+  if (status === 'error') return <LoadState status="error" onRetry={() => setStatus('loading')} />;
   return (
     <Stack fill style={{ backgroundColor: colors.inset }}>
-      <PdfView
-        uri={uri}
-        onLoad={() => setResult({ uri, status: 'loaded' })}
-        onError={() => setResult({ uri, status: 'error' })}
-      />
+      <PdfView uri={uri} onLoad={() => setStatus('loaded')} onError={() => setStatus('error')} />
       {status === 'loading' && (
         <ActivityIndicator
           size="large"

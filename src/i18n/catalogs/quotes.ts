@@ -806,15 +806,6 @@ export const quotes = {
     ru: 'Удалить опцию',
     nl: 'Optie verwijderen',
   },
-  pdfWaiting: {
-    en: 'The PDF will be created as soon as you have signal.',
-    it: 'Il PDF verrà creato appena torna il segnale.',
-    fr: 'Le PDF sera créé dès le retour du réseau.',
-    de: 'Das PDF wird erstellt, sobald Sie Empfang haben.',
-    es: 'El PDF se creará en cuanto haya cobertura.',
-    ru: 'PDF будет создан, как только появится сеть.',
-    nl: 'De pdf wordt gemaakt zodra je bereik hebt.',
-  },
   chatOffline: {
     en: 'Sending in chat needs a connection.',
     it: 'Per inviare in chat serve la connessione.',

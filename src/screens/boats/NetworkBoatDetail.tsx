@@ -10,7 +10,7 @@ import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { getBoatTitle, type Boat } from '../../domain/boat';
 import { useBoat } from '../../hooks/useBoats';
-import { setNetworkOffer } from '../../services/marketplace';
+import { createNetworkOffer, deleteNetworkOffer } from '../../services/marketplace';
 import { BoatOverview } from './BoatOverview';
 
 /** Another workgroup's boat: read-only, and offered alongside one's own on request. */
@@ -22,12 +22,12 @@ export function NetworkBoatDetail({ boat }: { boat: Boat }) {
   const isOffered = useBoat(boat.id) !== undefined;
 
   async function startOffering() {
-    await setNetworkOffer(session, boat, true);
+    await createNetworkOffer(session, boat);
     showToast(t('marketplace.offerAdded'));
   }
 
   async function stopOffering() {
-    await setNetworkOffer(session, boat, false);
+    await deleteNetworkOffer(session, boat);
     navigation.goBack();
   }
 

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import { useSession } from '../../context/SessionContext';
-import { findOwnProposals, type SpecProposal } from '../../domain/encyclopaedia';
+import { findOwnProposals } from '../../domain/encyclopaedia';
 import { useRecords } from '../../hooks/useRecords';
-import { useSubscription } from '../../hooks/useRemoteData';
+import { useFetch } from '../../hooks/useRemoteData';
 import { fetchSpecProposals } from '../../services/encyclopaedia';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -20,23 +20,10 @@ export function useSpecProposals(query: string, editedBoatId: string | undefined
     [boats, editedBoatId, query],
   );
 
-  const startSearch = useCallback(
-    (onData: (proposals: SpecProposal[]) => void, onError: (error: unknown) => void) => {
-      let isCancelled = false;
-      const timer = setTimeout(() => {
-        fetchSpecProposals(session, query).then(
-          proposals => isCancelled || onData(proposals),
-          error => isCancelled || onError(error),
-        );
-      }, SEARCH_DEBOUNCE_MS);
-      return () => {
-        isCancelled = true;
-        clearTimeout(timer);
-      };
-    },
-    [session, query],
+  const search = useFetch(
+    useCallback(() => fetchSpecProposals(session, query), [session, query]),
+    SEARCH_DEBOUNCE_MS,
   );
-  const search = useSubscription(startSearch);
 
   return {
     proposals: search.status === 'loaded' ? [...ownProposals, ...search.data] : ownProposals,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { listPhotoSourceActions } from '../../components/media/listPhotoSourceActions';
 import { ActionSheet } from '../../components/ui';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToast } from '../../context/FeedbackContext';
@@ -40,16 +41,7 @@ export function AttachmentSheet({ onPick, ...sheetProps }: AttachmentSheetProps)
       {...sheetProps}
       title={t('chat.attach')}
       actions={[
-        {
-          icon: 'camera-outline',
-          title: t('common.takePhoto'),
-          onPress: () => pickPhoto('camera'),
-        },
-        {
-          icon: 'images-outline',
-          title: t('common.chooseFromLibrary'),
-          onPress: () => pickPhoto('library'),
-        },
+        ...listPhotoSourceActions(t, pickPhoto),
         { icon: 'document-text-outline', title: t('chat.attachment.pdf'), onPress: pickPdf },
       ]}
     />

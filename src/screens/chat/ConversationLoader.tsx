@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, LoadState, Screen, StackHeader } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { useConversationList } from '../../context/ChatContext';
 import { useSession } from '../../context/SessionContext';
 import type { Conversation } from '../../domain/conversation';
 import { useFetch } from '../../hooks/useRemoteData';
 import { fetchConversation } from '../../services/chat/conversations';
+import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 interface ConversationLoaderProps {
   conversationId: string;
@@ -31,22 +32,15 @@ export function ConversationLoader({ conversationId, children }: ConversationLoa
 
   if (conversation) return children(conversation);
   return (
-    <Screen>
-      <StackHeader />
-      {request.status === 'loaded' ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t('common.missingTitle')}
-          message={t('chat.notMember')}
-        >
-          <Button
-            label={t('chat.backToChats')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true })}
-          />
-        </EmptyState>
-      ) : (
-        <LoadState status={request.status} onRetry={request.reload} />
-      )}
-    </Screen>
+    <MissingRemoteRecordScreen
+      request={request}
+      icon="lock-closed-outline"
+      message={t('chat.notMember')}
+    >
+      <Button
+        label={t('chat.backToChats')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true })}
+      />
+    </MissingRemoteRecordScreen>
   );
 }

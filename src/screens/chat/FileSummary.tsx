@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ImageWithPlaceholder } from '../../components/media/ImageWithPlaceholder';
 import { Icon, Inline, Stack, Text } from '../../components/ui';
 import { useFormat } from '../../hooks/useFormat';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { AttachmentImage } from './AttachmentImage';
+import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
 
 interface FileSummaryProps {
   name: string;
@@ -27,7 +27,12 @@ export function FileSummary({ name, sizeBytes, thumbnailUrl, isOnFill }: FileSum
   return (
     <Inline style={styles.summary}>
       {thumbnailUrl ? (
-        <AttachmentImage url={thumbnailUrl} style={styles.thumbnail} />
+        <ImageWithPlaceholder
+          url={thumbnailUrl}
+          icon="image-outline"
+          iconSize={28}
+          style={styles.thumbnail}
+        />
       ) : (
         <Icon name="document-text" size={28} color={isOnFill ? 'onFill' : 'primary'} />
       )}
@@ -47,6 +52,6 @@ export function FileSummary({ name, sizeBytes, thumbnailUrl, isOnFill }: FileSum
 
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_TOUCH_SIZE },
-  thumbnail: { width: 56, height: 56 },
+  thumbnail: { width: 56, height: 56, borderRadius: radius.md },
   labels: { flexShrink: 1 },
 });

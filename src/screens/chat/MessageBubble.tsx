@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ImageWithPlaceholder } from '../../components/media/ImageWithPlaceholder';
 import { Icon, Inline, Text, Touchable } from '../../components/ui';
 import type { Attachment, Message } from '../../domain/message';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
-import { AttachmentImage } from './AttachmentImage';
 import { FileSummary } from './FileSummary';
 
 const STATUS_ICONS = {
@@ -39,7 +39,7 @@ export function MessageBubble({ message, senderName, status, onOpenPhoto }: Mess
     if (type === 'image') {
       return (
         <Touchable label={t('chat.attachment.image')} onPress={() => onOpenPhoto(url)}>
-          <AttachmentImage url={url} style={styles.image} />
+          <ImageWithPlaceholder url={url} icon="image-outline" style={styles.image} />
         </Touchable>
       );
     }
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
   received: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
   imageBubble: { width: 272 },
-  image: { aspectRatio: 3 / 2, marginVertical: spacing.xs },
+  image: { aspectRatio: 3 / 2, marginVertical: spacing.xs, borderRadius: radius.md },
   footer: { alignSelf: 'flex-end' },
 });

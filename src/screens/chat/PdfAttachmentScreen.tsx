@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PdfPreview } from '../../components/media/PdfPreview';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { IconButton, Screen, StackHeader } from '../../components/ui';
 import { useAdapters } from '../../context/AdaptersContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +18,8 @@ export function PdfAttachmentScreen({ route }: ScreenProps<'PdfAttachment'>) {
           onPress={() => systemLinks.openUrl(url)}
         />
       </StackHeader>
-      <PdfPreview uri={url} />
+      <OfflineBanner message={t('common.needsConnection')} />
+      <PdfPreview key={url} uri={url} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import type { MessageSearchPage } from '../../domain/chatContracts';
-import { useSubscription } from '../../hooks/useRemoteData';
+import { useFetch } from '../../hooks/useRemoteData';
 import { searchMessages } from '../../services/chat/conversations';
 
 /** Each search is a billed request, so the first page waits for a pause in typing. */
@@ -15,23 +15,9 @@ export function useMessageSearch(query: string) {
   if (history.query !== query) setHistory({ query, ...NO_PAGES });
   const cursor = history.nextCursor;
 
-  const page = useSubscription<MessageSearchPage>(
-    useCallback(
-      (onData, onError) => {
-        let isCancelled = false;
-        const fetchPage = () =>
-          void searchMessages(session, query, cursor).then(
-            data => isCancelled || onData(data),
-            error => isCancelled || onError(error),
-          );
-        const timer = setTimeout(fetchPage, cursor ? 0 : DEBOUNCE_MS);
-        return () => {
-          isCancelled = true;
-          clearTimeout(timer);
-        };
-      },
-      [session, query, cursor],
-    ),
+  const page = useFetch(
+    useCallback(() => searchMessages(session, query, cursor), [session, query, cursor]),
+    cursor ? 0 : DEBOUNCE_MS,
   );
   const { results: pageResults, nextCursor } = page.status === 'loaded' ? page.data : NO_PAGES;
   const results = [...history.results, ...pageResults];

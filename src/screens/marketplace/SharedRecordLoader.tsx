@@ -1,11 +1,11 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { EmptyState, LoadState, Screen, StackHeader } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import type { MarketplaceItem } from '../../domain/marketplace';
 import { useSubscription } from '../../hooks/useRemoteData';
 import { subscribeToSharedRecord } from '../../services/marketplace';
+import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 interface SharedRecordLoaderProps<Item> extends MarketplaceItem {
   schema: z.ZodType<Item>;
@@ -30,17 +30,10 @@ export function SharedRecordLoader<Item>({
   );
   if (result.status === 'loaded' && result.data) return renderScreen(result.data);
   return (
-    <Screen>
-      <StackHeader />
-      {result.status === 'loaded' ? (
-        <EmptyState
-          icon="globe-outline"
-          title={t('common.missingTitle')}
-          message={t('marketplace.withdrawnMessage')}
-        />
-      ) : (
-        <LoadState status={result.status} onRetry={result.reload} />
-      )}
-    </Screen>
+    <MissingRemoteRecordScreen
+      request={result}
+      icon="globe-outline"
+      message={t('marketplace.withdrawnMessage')}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, LoadState, Screen, StackHeader } from '../../components/ui';
 import type { Portal } from '../../domain/channel';
 import { usePortals } from '../../hooks/usePublishing';
+import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 /** Returns a screen that renders `Content` while the portal in its route exists. */
 export function createPortalScreen(Content: ComponentType<{ portal: Portal }>) {
@@ -13,18 +13,11 @@ export function createPortalScreen(Content: ComponentType<{ portal: Portal }>) {
       portals.status === 'loaded' && portals.data.find(({ id }) => id === route.params.channelId);
     if (portal) return <Content portal={portal} />;
     return (
-      <Screen>
-        <StackHeader />
-        {portals.status === 'loaded' ? (
-          <EmptyState
-            icon="globe-outline"
-            title={t('common.missingTitle')}
-            message={t('common.missingMessage')}
-          />
-        ) : (
-          <LoadState status={portals.status} onRetry={portals.reload} />
-        )}
-      </Screen>
+      <MissingRemoteRecordScreen
+        request={portals}
+        icon="globe-outline"
+        message={t('common.missingMessage')}
+      />
     );
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listPhotoSourceActions } from '../../../components/media/listPhotoSourceActions';
 import { ActionSheet, Button } from '../../../components/ui';
 import { useToast } from '../../../context/FeedbackContext';
 import { usePhotoUploadQueue } from '../../../context/PhotoUploadContext';
@@ -35,18 +36,7 @@ export function AddPhotosButton({ boatId }: { boatId: string }) {
         isOpen={isMenuOpen}
         title={t('boats.addPhotos')}
         onClose={() => setIsMenuOpen(false)}
-        actions={[
-          {
-            icon: 'camera-outline',
-            title: t('common.takePhoto'),
-            onPress: () => addPhotos('camera'),
-          },
-          {
-            icon: 'images-outline',
-            title: t('common.chooseFromLibrary'),
-            onPress: () => addPhotos('library'),
-          },
-        ]}
+        actions={[...listPhotoSourceActions(t, addPhotos)]}
       />
     </>
   );

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { fetchBoatPdf } from '../../../services/pdfs';
 import { GeneratedPdfView } from './GeneratedPdfView';
 import { SendActions } from './SendActions';
-import { SyncGate } from './SyncGate';
+import { useGeneratedPdf } from './useGeneratedPdf';
 
 export function BoatPdfScreen({ route: { params } }: ScreenProps<'BoatPdf'>) {
   const { t } = useTranslation();
@@ -18,14 +18,13 @@ export function BoatPdfScreen({ route: { params } }: ScreenProps<'BoatPdf'>) {
     () => fetchBoatPdf(session, fileStore, params),
     [session, fileStore, params],
   );
+  const pdf = useGeneratedPdf('boats', params.boatId, fetchPdf);
   return (
     <Screen>
       <StackHeader title={t(`quotes.document.${params.documentType}`)}>
         <Badge icon="language-outline" label={LOCALE_NAMES[params.lang]} />
       </StackHeader>
-      <SyncGate collection="boats" id={params.boatId}>
-        <GeneratedPdfView fetchPdf={fetchPdf} renderFooter={file => <SendActions file={file} />} />
-      </SyncGate>
+      <GeneratedPdfView pdf={pdf} renderFooter={file => <SendActions file={file} />} />
     </Screen>
   );
 }

@@ -1,22 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PdfPreview } from '../../../components/media/PdfPreview';
-import { Banner, ScreenFooter, ScreenToolbar } from '../../../components/ui';
-import { useFetch } from '../../../hooks/useRemoteData';
+import {
+  Banner,
+  LoadState,
+  ScreenFooter,
+  ScreenToolbar,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import type { RemoteData } from '../../../hooks/useRemoteData';
 import type { LocalFile } from '../../../services/device/LocalFile';
 import type { LocalPdf } from '../../../services/pdfs';
-import { PdfLoadState } from './PdfLoadState';
+import { useTheme } from '../../../theme/ThemeContext';
 
 interface GeneratedPdfViewProps {
-  /** Must be memoized. */
-  fetchPdf: () => Promise<LocalPdf>;
+  pdf: RemoteData<LocalPdf>;
   renderFooter: (file: LocalFile) => ReactNode;
 }
 
-export function GeneratedPdfView({ fetchPdf, renderFooter }: GeneratedPdfViewProps) {
+export function GeneratedPdfView({ pdf, renderFooter }: GeneratedPdfViewProps) {
   const { t } = useTranslation();
-  const pdf = useFetch(fetchPdf);
-  if (pdf.status !== 'loaded') return <PdfLoadState status={pdf.status} onRetry={pdf.reload} />;
+  const { colors } = useTheme();
+  if (pdf.status === 'loading') {
+    return (
+      <Stack fill gap="lg" style={styles.progress}>
+        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+        <Text color="textSecondary" align="center">
+          {t('quotes.creatingPdf')}
+        </Text>
+      </Stack>
+    );
+  }
+  if (pdf.status !== 'loaded') return <LoadState status={pdf.status} onRetry={pdf.reload} />;
 
   const { file, omittedImageCount, isDescriptionOmitted } = pdf.data;
   return (
@@ -34,8 +51,10 @@ export function GeneratedPdfView({ fetchPdf, renderFooter }: GeneratedPdfViewPro
           <Banner tone="info" message={t('quotes.descriptionOmitted')} />
         </ScreenToolbar>
       )}
-      <PdfPreview uri={file.uri} />
+      <PdfPreview key={file.uri} uri={file.uri} />
       <ScreenFooter>{renderFooter(file)}</ScreenFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({ progress: { justifyContent: 'center' } });

@@ -13,7 +13,7 @@ import { fetchQuotePdf } from '../../../services/pdfs';
 import { recordQuoteSent } from '../../../services/quotes';
 import { GeneratedPdfView } from './GeneratedPdfView';
 import { SendActions } from './SendActions';
-import { SyncGate } from './SyncGate';
+import { useGeneratedPdf } from './useGeneratedPdf';
 
 export function QuotePdfScreen({ route }: ScreenProps<'QuotePdf'>) {
   const { quoteId } = route.params;
@@ -25,24 +25,23 @@ export function QuotePdfScreen({ route }: ScreenProps<'QuotePdf'>) {
     () => fetchQuotePdf(session, fileStore, quoteId),
     [session, fileStore, quoteId],
   );
+  const pdf = useGeneratedPdf('quotes', quoteId, fetchPdf);
   if (!quote) return <MissingRecordScreen collection="quotes" />;
   return (
     <Screen>
       <StackHeader title={getModelTitle(quote)}>
         <QuoteStatusBadge status={quote.status} />
       </StackHeader>
-      <SyncGate collection="quotes" id={quoteId}>
-        <GeneratedPdfView
-          fetchPdf={fetchPdf}
-          renderFooter={file =>
-            canSendQuote(session.userId, quote) ? (
-              <SendActions file={file} onSent={() => recordQuoteSent(session, quote)} />
-            ) : (
-              <Banner tone="info" message={t('quotes.onlyOwnerSends')} />
-            )
-          }
-        />
-      </SyncGate>
+      <GeneratedPdfView
+        pdf={pdf}
+        renderFooter={file =>
+          canSendQuote(session.userId, quote) ? (
+            <SendActions file={file} onSent={() => recordQuoteSent(session, quote)} />
+          ) : (
+            <Banner tone="info" message={t('quotes.onlyOwnerSends')} />
+          )
+        }
+      />
     </Screen>
   );
 }
