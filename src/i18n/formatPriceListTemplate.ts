@@ -6,12 +6,12 @@ import { getCsvDelimiter } from './getCsvDelimiter';
 export function formatPriceListTemplate({ t, language }: i18n, year: number): string {
   const rows = [
     [
-      t('imports.field.shipyard'),
+      t('quotes.shipyard'),
       t('boats.field.model'),
-      t('imports.field.basePrice'),
+      t('quotes.basePrice'),
       t('imports.field.currency'),
-      t('imports.field.validFrom'),
-      t('imports.field.validUntil'),
+      t('quotes.validFrom'),
+      t('quotes.validUntil'),
       t('imports.field.optionCode'),
       t('imports.field.optionLabel'),
       t('imports.field.optionPrice'),

@@ -69,6 +69,15 @@ it('loads older pages when scrolling up from the newest message', async () => {
   await waitUntilInView(page, 'Update 420', -300);
 });
 
+it('keeps the newest message in view when a keyboard shortens the screen', async () => {
+  const page = await openThread();
+  await waitUntilInView(page, 'Update 499');
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await waitUntilInView(page, 'Update 499');
+});
+
 it('loads newer pages when scrolling down from a search result', async () => {
   const page = await openThread('message-250');
   await waitUntilInView(page, 'Update 250');

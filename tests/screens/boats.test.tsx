@@ -161,6 +161,14 @@ describe('detail', () => {
     });
   });
 
+  it('names the colleague who lists the boat', async () => {
+    const admin = await createAdmin();
+
+    await openBoat(admin, await createBoat(await createMember(admin)));
+
+    expect(await screen.findByText('Luca Ferri')).toBeOnTheScreen();
+  });
+
   it("offers a member no deletion of a colleague's boat", async () => {
     const admin = await createAdmin();
     await openBoat(await createMember(admin), await createBoat(admin));

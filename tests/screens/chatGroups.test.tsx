@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createChat, fetchConversation } from '../support/chat';
 import { createAdmin, createMember } from '../support/factories';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
@@ -72,6 +72,16 @@ describe('group info', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Azimut handover')).toBeOnTheScreen();
+  });
+
+  it('disables renaming when the connection is lost', async () => {
+    const { user, conversationId } = await createChat();
+    const device = await renderApp(user, { name: 'GroupName', params: { conversationId } });
+    await screen.findByLabelText('Group name');
+
+    act(() => device.isOnline.setValue(false));
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('lets the creator add a member', async () => {

@@ -78,6 +78,14 @@ it("searches beyond the first page, and leaves out the workgroup's own berths", 
   expect(screen.queryByRole('button', { name: new RegExp(`^${marina}, Ours`) })).toBeNull();
 });
 
+it('opens on the berths tab from the berth list', async () => {
+  await renderApp(await createAdmin(), { name: 'BerthList' });
+
+  await pressButton('Marketplace');
+
+  expect(await screen.findByRole('tab', { name: 'Berths' })).toBeSelected();
+});
+
 it('opens a chat with the lister, with a draft that names the boat', async () => {
   const boat = await createSharedBoat();
   await renderApp(await createAdmin(), { name: 'SharedBoat', params: { boatId: boat.id } });

@@ -239,6 +239,18 @@ describe('saved quotes', () => {
     );
   });
 
+  it('hands a quote to a colleague after confirmation', async () => {
+    const { user } = await openQuote();
+    const colleague = await createMember(user);
+
+    await pressButton('More actions');
+    await pressButton('Hand to a colleague');
+    await pressButton(/^Luca Ferri/);
+    await pressButton('Hand over');
+
+    await waitForRecords('quotes', user, [{ ownerUserId: colleague.id }]);
+  });
+
   it('deletes a quote for every phone', async () => {
     const { user, quote } = await openQuote();
 
@@ -383,6 +395,17 @@ describe('price lists', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Another extra has this code.')).toBeOnTheScreen();
+  });
+
+  it('closes an edited optional on deletion without asking to discard the edit', async () => {
+    await openPriceList(await createAdmin());
+    await pressButton(/^Bow thruster/);
+    await fillField('Price', '5500');
+
+    await pressButton('Delete extra');
+    await pressButton('Delete');
+
+    await waitUntil(() => expect(screen.queryByText('Edit extra')).toBeNull());
   });
 
   it('deletes a list for every phone', async () => {

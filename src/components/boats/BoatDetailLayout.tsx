@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBoatTitle, type Boat } from '../../domain/boat';
 import type { Action } from '../../hooks/useAction';
@@ -60,6 +60,8 @@ export function BoatDetailLayout({
 
   return (
     <Screen isEdgeToEdge>
+      {/* Keeps the status bar legible over a photo of any brightness. */}
+      <View style={[styles.statusBarScrim, { height: top, backgroundColor: colors.surface }]} />
       <Inline
         style={[
           styles.header,
@@ -110,6 +112,7 @@ export function BoatDetailLayout({
 }
 
 const styles = StyleSheet.create({
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, opacity: 0.6 },
   header: {
     position: 'absolute',
     top: 0,

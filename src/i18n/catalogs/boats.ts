@@ -995,15 +995,6 @@ export const boats = {
     ru: 'Нет сети. Поиск только по вашим лодкам.',
     nl: 'Je bent offline. Alleen je eigen boten worden doorzocht.',
   },
-  'source.encyclopaedia': {
-    en: 'Encyclopaedia',
-    it: 'Enciclopedia',
-    fr: 'Encyclopédie',
-    de: 'Bootslexikon',
-    es: 'Enciclopedia',
-    ru: 'Энциклопедия',
-    nl: 'Encyclopedie',
-  },
   'source.sample': {
     en: 'Sample data',
     it: 'Dati di esempio',
@@ -1021,15 +1012,6 @@ export const boats = {
     es: 'Tus barcos',
     ru: 'Ваши лодки',
     nl: 'Je eigen boten',
-  },
-  'source.marketplace': {
-    en: 'Marketplace',
-    it: 'Marketplace',
-    fr: 'Place de marché',
-    de: 'Marktplatz',
-    es: 'Mercado',
-    ru: 'Маркетплейс',
-    nl: 'Marktplaats',
   },
   willBeFilled: {
     en: 'Will be filled',

@@ -136,6 +136,15 @@ export const marketplace = {
     ru: 'Написать продавцу',
     nl: 'Aanbieder benaderen',
   },
+  lister: {
+    en: 'Lister',
+    it: 'Inserzionista',
+    fr: 'Annonceur',
+    de: 'Anbieter',
+    es: 'Anunciante',
+    ru: 'Продавец',
+    nl: 'Aanbieder',
+  },
   listerUnavailable: {
     en: 'The lister can’t be reached at the moment.',
     it: 'L’inserzionista non è al momento raggiungibile.',

@@ -521,7 +521,7 @@ export const quotes = {
     de: 'Gültig bis',
     es: 'Válida hasta',
     ru: 'Действует до',
-    nl: 'Geldig tot en met',
+    nl: 'Geldig tot',
   },
   validityOrder: {
     en: 'This can’t be before the start date.',
@@ -779,14 +779,14 @@ export const quotes = {
     ru: 'Стр. {{page}} из {{pageCount}}',
     nl: 'Pagina {{page}} van {{pageCount}}',
   },
-  handOver: {
-    en: 'Hand over to a colleague',
-    it: 'Passa a un collega',
-    fr: 'Confier à un collègue',
-    de: 'An Teammitglied übergeben',
-    es: 'Pasar a un compañero',
-    ru: 'Передать коллеге',
-    nl: 'Overdragen aan een collega',
+  handOverMessage: {
+    en: '{{name}} will manage this quote, and you will no longer be able to change it.',
+    it: '{{name}} gestirà questo preventivo e tu non potrai più modificarlo.',
+    fr: '{{name}} gérera ce devis et vous ne pourrez plus le modifier.',
+    de: '{{name}} betreut dann dieses Angebot, und Sie können es nicht mehr ändern.',
+    es: '{{name}} gestionará este presupuesto y ya no podrás modificarlo.',
+    ru: 'Предложение будет вести {{name}}, а вы больше не сможете его изменять.',
+    nl: '{{name}} gaat deze offerte beheren en u kunt deze niet meer wijzigen.',
   },
   deletePriceList: {
     en: 'Delete price list',

@@ -1,5 +1,5 @@
 export type MarketplaceRoutes = {
-  Marketplace: undefined;
+  Marketplace: { tab: 'boats' | 'berths' } | undefined;
   SharedBoat: { boatId: string };
   SharedBerth: { berthId: string };
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BerthRow } from '../../components/berths/BerthRow';
 import { BerthSummary } from '../../components/berths/BerthSummary';
 import { FittingBoatsSection } from '../../components/berths/FittingBoatsSection';
+import { ListerRow } from '../../components/marketplace/ListerRow';
 import { SharingRow } from '../../components/marketplace/SharingRow';
 import { ReassignButton } from '../../components/members/ReassignButton';
 import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
@@ -42,7 +43,7 @@ export function BerthDetailScreen({
           ownerUserId={berth.listerUserId}
         />
         <IconButton
-          icon="create-outline"
+          icon="pencil"
           label={t('common.edit')}
           onPress={() => navigation.navigate('BerthEditor', { berthId })}
         />
@@ -64,6 +65,7 @@ export function BerthDetailScreen({
             preview={<BerthRow berth={berth} />}
             onChange={sharedToMarketplace => updateBerth(session, berth, { sharedToMarketplace })}
           />
+          <ListerRow listerUserId={berth.listerUserId} />
         </RowGroup>
         <FittingBoatsSection berth={berth} />
       </ScreenContent>

@@ -38,7 +38,7 @@ export function BerthListScreen({ navigation }: ScreenProps<'BerthList'>) {
           icon="globe-outline"
           variant="secondary"
           label={t('marketplace.title')}
-          onPress={() => navigation.navigate('Marketplace')}
+          onPress={() => navigation.navigate('Marketplace', { tab: 'berths' })}
         />
         <IconButton
           icon="add"

@@ -11,6 +11,7 @@ import { useToast } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { boatStatusSchema, getBoatTitle, type Boat } from '../../domain/boat';
 import { isListerOrAdmin } from '../../domain/user';
+import { useActiveMembers } from '../../hooks/useActiveMembers';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { copyBoat, deleteBoat, updateBoat } from '../../services/boats';
@@ -25,6 +26,7 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
   const navigation = useNavigation();
   const session = useSession();
   const user = useCurrentUser();
+  const canReassign = useActiveMembers().some(member => member.id !== boat.listerUserId);
   const showToast = useToast();
   const deleteAndClose = useDeleteAndClose();
   const [openSheet, setOpenSheet] = useState<
@@ -98,11 +100,12 @@ function OwnBoatDetail({ boat }: { boat: Boat }) {
             subtitle: t('boats.copyHint'),
             onPress: copyAndOpen,
           },
-          user.role === 'admin' && {
-            icon: 'swap-horizontal',
-            title: t('settings.reassign'),
-            onPress: () => setOpenSheet('reassign'),
-          },
+          user.role === 'admin' &&
+            canReassign && {
+              icon: 'swap-horizontal',
+              title: t('settings.reassign'),
+              onPress: () => setOpenSheet('reassign'),
+            },
           isListerOrAdmin(user, boat) && {
             icon: 'trash-outline',
             title: t('boats.deleteBoat'),

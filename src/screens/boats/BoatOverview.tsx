@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ListerRow } from '../../components/marketplace/ListerRow';
 import { PreviewSection } from '../../components/sections/PreviewSection';
 import { DealRow } from '../../components/deals/DealRow';
 import { BoatInterestRow } from '../../components/publishing/BoatInterestRow';
@@ -73,6 +74,7 @@ export function BoatOverview({ boat }: { boat: Boat }) {
             subtitle={t('boats.field.ownerContactId')}
           />
         ))}
+        {isOwnBoat && <ListerRow listerUserId={boat.listerUserId} />}
       </RowGroup>
       {cards.length > 0 && (
         <PreviewSection

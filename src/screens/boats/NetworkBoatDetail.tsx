@@ -27,8 +27,9 @@ export function NetworkBoatDetail({ boat }: { boat: Boat }) {
   }
 
   async function stopOffering() {
-    await deleteNetworkOffer(session, boat);
+    // The screen closes first, or it would show "No longer available" during the transition.
     navigation.goBack();
+    await deleteNetworkOffer(session, boat);
   }
 
   return (

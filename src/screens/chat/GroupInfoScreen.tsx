@@ -74,7 +74,6 @@ function GroupInfo({ group }: { group: Conversation }) {
         {canManage && (
           <IconButton
             icon="pencil"
-            variant="neutral"
             label={t('chat.renameGroup')}
             disabled={!isOnline}
             onPress={() => navigation.navigate('GroupName', params)}

@@ -21,11 +21,12 @@ export function GroupNameScreen({ navigation, route }: ScreenProps<'GroupName'>)
       {({ name }) => (
         <FormScreen
           title={t('chat.renameGroup')}
+          needsConnection
           schema={groupNameInputSchema}
           initialValues={{ name }}
           onSubmit={renameGroup}
         >
-          <TextField name="name" label={t('chat.groupName')} autoFocus />
+          <TextField name="name" label={t('chat.groupName')} enterKeyHint="done" autoFocus />
         </FormScreen>
       )}
     </ConversationLoader>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExternalBadge } from '../../components/chat/ExternalBadge';
+import { CacheLoadState } from '../../components/sync/CacheLoadState';
 import {
   Avatar,
   Icon,
@@ -10,7 +11,6 @@ import {
   ScreenList,
   ScreenToolbar,
   SearchField,
-  Skeleton,
   Text,
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -65,6 +65,7 @@ export function UserDirectory({ selectedUserIds, header, onSelect }: UserDirecto
     );
   }
 
+  if (!isLoaded) return <CacheLoadState />;
   return (
     <>
       <ScreenToolbar>
@@ -78,7 +79,6 @@ export function UserDirectory({ selectedUserIds, header, onSelect }: UserDirecto
           keyExtractor={({ id }) => id}
           ListHeaderComponent={query === '' ? header : null}
           ListHeaderComponentStyle={styles.header}
-          ListEmptyComponent={isLoaded ? null : <Skeleton rowCount={3} />}
           ListFooterComponent={
             <Text variant="small" color="textSecondary" style={styles.hint}>
               {t('chat.externalHint')}

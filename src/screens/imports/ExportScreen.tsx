@@ -20,7 +20,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLoaded, useRecordsById } from '../../hooks/useRecords';
 import { fetchExportCsv } from '../../services/imports';
-import { RECORD_TYPE_ICONS } from './labels';
+import { RECORD_TYPE_ICONS, RECORD_TYPE_LABEL_KEYS } from './labels';
 import { useCsvSharing } from './useCsvSharing';
 
 export function ExportScreen() {
@@ -70,7 +70,7 @@ function ExportPanel({ recordType }: { recordType: ExportType }) {
       <Inline gap="md">
         <IconAvatar icon={RECORD_TYPE_ICONS[recordType]} />
         <Stack fill>
-          <Text variant="rowTitle">{t(`imports.type.${recordType}`)}</Text>
+          <Text variant="rowTitle">{t(RECORD_TYPE_LABEL_KEYS[recordType])}</Text>
         </Stack>
         {isLoaded && <Text variant="title">{formatNumber(recordCount)}</Text>}
       </Inline>

@@ -19,7 +19,7 @@ import { listRecordTypes, type RecordType } from '../../domain/importFields';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { formatPriceListTemplate } from '../../i18n/formatPriceListTemplate';
 import { createImportDraft, getFileRefusal, type ImportDraft } from '../../services/imports';
-import { RECORD_TYPE_ICONS } from './labels';
+import { RECORD_TYPE_ICONS, RECORD_TYPE_LABEL_KEYS } from './labels';
 import { useCsvSharing } from './useCsvSharing';
 
 interface FileStepProps {
@@ -62,7 +62,7 @@ export function FileStep({ preferredType, onChangeType, onLoad }: FileStepProps)
             {recordTypes.map(type => (
               <ListRow
                 key={type}
-                title={t(`imports.type.${type}`)}
+                title={t(RECORD_TYPE_LABEL_KEYS[type])}
                 subtitle={t(`imports.typeHint.${type}`)}
                 leading={
                   <IconAvatar

@@ -8,6 +8,12 @@ export const RECORD_TYPE_ICONS: Record<RecordType, IconName> = {
   priceLists: 'pricetags-outline',
 };
 
+export const RECORD_TYPE_LABEL_KEYS: Record<RecordType, TranslationKey> = {
+  contacts: 'common.contacts',
+  boats: 'common.boats',
+  priceLists: 'quotes.priceLists',
+};
+
 export const FIELD_LABEL_KEYS: Record<ImportField, TranslationKey> = {
   name: 'imports.field.name',
   firstName: 'imports.field.firstName',
@@ -52,10 +58,10 @@ export const FIELD_LABEL_KEYS: Record<ImportField, TranslationKey> = {
   description: 'boats.field.description',
   spec: 'imports.field.spec',
   specList: 'boats.field.specs',
-  shipyard: 'imports.field.shipyard',
-  basePrice: 'imports.field.basePrice',
-  validFrom: 'imports.field.validFrom',
-  validUntil: 'imports.field.validUntil',
+  shipyard: 'quotes.shipyard',
+  basePrice: 'quotes.basePrice',
+  validFrom: 'quotes.validFrom',
+  validUntil: 'quotes.validUntil',
   optionCode: 'imports.field.optionCode',
   optionLabel: 'imports.field.optionLabel',
   optionPrice: 'imports.field.optionPrice',

@@ -22,6 +22,7 @@ import type { Boat } from '../../domain/boat';
 import { countActiveCriteria, DEFAULT_BOAT_FILTER, filterBoats } from '../../domain/boatFilter';
 import { useBoatsById } from '../../hooks/useBoats';
 import { useBuyerFinder } from '../../hooks/useBuyerFinder';
+import type { ScreenProps } from '../../navigation/routes';
 import { fetchSharedBerths, fetchSharedBoats } from '../../services/marketplace';
 import { PagedList } from './PagedList';
 import { usePagedResults } from './usePagedResults';
@@ -105,9 +106,9 @@ function SharedBerthList() {
   );
 }
 
-export function MarketplaceScreen() {
+export function MarketplaceScreen({ route }: ScreenProps<'Marketplace'>) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<'boats' | 'berths'>('boats');
+  const [tab, setTab] = useState(route.params?.tab ?? 'boats');
   return (
     <Screen>
       <StackHeader title={t('marketplace.title')} />

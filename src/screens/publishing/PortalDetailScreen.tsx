@@ -84,6 +84,8 @@ function PortalActions({ portal }: { portal: Portal }) {
 function PortalDetail({ portal }: { portal: Portal }) {
   const { t } = useTranslation();
   const session = useSession();
+  const isOnline = useIsOnline();
+  const retryAction = { label: t('common.retry'), onPress: () => retryPortal(session, portal.id) };
   return (
     <Screen>
       <StackHeader title={portal.name} />
@@ -96,7 +98,7 @@ function PortalDetail({ portal }: { portal: Portal }) {
           <Banner
             tone="error"
             message={t(`publishing.error.${portal.uploadError}`)}
-            action={{ label: t('common.retry'), onPress: () => retryPortal(session, portal.id) }}
+            action={isOnline ? retryAction : undefined}
           />
         )}
         {portal.feedUrl !== null && (

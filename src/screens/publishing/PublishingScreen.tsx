@@ -19,6 +19,7 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
+import { useIsOnline } from '../../context/AdaptersContext';
 import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormat } from '../../hooks/useFormat';
@@ -57,6 +58,7 @@ function Publishing({ boat }: { boat: Boat }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const isOnline = useIsOnline();
   const statuses = useChannelStatuses(boat.id);
   return (
     <Screen>
@@ -86,6 +88,7 @@ function Publishing({ boat }: { boat: Boat }) {
             variant="secondary"
             icon="add"
             label={t('publishing.connectPortal')}
+            disabled={!isOnline}
             onPress={() => navigation.navigate('NewPortal')}
           />
         )}

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { MemberPickerSheet } from '../../components/members/MemberPicker';
 import { QUOTE_STATUS_STYLES } from '../../components/quotes/QuoteStatusBadge';
 import { ActionSheet, IconButton } from '../../components/ui';
+import { useConfirmation } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { getModelTitle } from '../../domain/priceList';
 import { MANUAL_STATUS_CHANGES, type Quote } from '../../domain/quote';
+import { useActiveMembers } from '../../hooks/useActiveMembers';
 import { useDeleteAndClose } from '../../hooks/useDeleteAndClose';
 import { deleteQuote, updateQuoteState } from '../../services/quotes';
 
@@ -15,6 +17,8 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
   const navigation = useNavigation();
   const session = useSession();
   const deleteAndClose = useDeleteAndClose();
+  const members = useActiveMembers();
+  const requestConfirmation = useConfirmation();
   const [openSheet, setOpenSheet] = useState<'actions' | 'owner' | null>(null);
   const isOwner = quote.ownerUserId === session.userId;
   const statusActions = MANUAL_STATUS_CHANGES[quote.status].map(status => ({
@@ -22,6 +26,16 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
     title: t(`quotes.markAs.${status}`),
     onPress: () => updateQuoteState(session, quote, { status }),
   }));
+
+  async function handOverQuote(ownerUserId: string) {
+    const name = members.find(member => member.id === ownerUserId)?.name;
+    const isConfirmed = await requestConfirmation({
+      title: t('contacts.handOver'),
+      message: t('quotes.handOverMessage', { name }),
+      confirmLabel: t('contacts.handOverConfirm'),
+    });
+    if (isConfirmed) await updateQuoteState(session, quote, { ownerUserId });
+  }
 
   const confirmAndDelete = () =>
     deleteAndClose(getModelTitle(quote), t('quotes.deleteQuoteMessage'), () =>
@@ -46,11 +60,12 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
             title: t('quotes.duplicate'),
             onPress: () => navigation.navigate('QuoteEditor', { sourceQuoteId: quote.id }),
           },
-          isOwner && {
-            icon: 'people-outline',
-            title: t('quotes.handOver'),
-            onPress: () => setOpenSheet('owner'),
-          },
+          isOwner &&
+            members.length > 1 && {
+              icon: 'swap-horizontal',
+              title: t('contacts.handOver'),
+              onPress: () => setOpenSheet('owner'),
+            },
           isOwner && {
             icon: 'trash-outline',
             title: t('common.delete'),
@@ -60,10 +75,10 @@ export function QuoteMenu({ quote }: { quote: Quote }) {
         ]}
       />
       <MemberPickerSheet
-        title={t('quotes.handOver')}
+        title={t('contacts.handOver')}
         isOpen={openSheet === 'owner'}
-        selectedValue={quote.ownerUserId}
-        onSelect={ownerUserId => updateQuoteState(session, quote, { ownerUserId })}
+        excludedUserId={session.userId}
+        onSelect={handOverQuote}
         onClose={() => setOpenSheet(null)}
       />
     </>

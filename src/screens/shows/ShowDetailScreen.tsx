@@ -47,8 +47,8 @@ export function ShowDetailScreen({
   return (
     <Screen>
       <StackHeader>
-        <Button
-          variant="link"
+        <IconButton
+          icon="pencil"
           label={t('common.edit')}
           onPress={() => navigation.navigate('ShowEditor', { showId })}
         />

@@ -6,6 +6,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import type { DocumentPicker } from './Adapters';
+import { readFileSize } from './nativeFileStore';
 
 // Android providers report a CSV file under many MIME types, so the importer checks the content.
 const PICKER_TYPES = { csv: types.allFiles, pdf: types.pdf };
@@ -24,7 +25,8 @@ export const nativeDocumentPicker: DocumentPicker = {
         uri: copy.localUri,
         name,
         contentType: document.type ?? 'application/octet-stream',
-        sizeBytes: document.size ?? 0,
+        // A cloud provider may report no size, which would pass every size limit.
+        sizeBytes: document.size ?? (await readFileSize(copy.localUri)),
       };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

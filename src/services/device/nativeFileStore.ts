@@ -26,6 +26,10 @@ async function removePath(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
 }
 
+export async function readFileSize(uri: string): Promise<number> {
+  return (await stat(toPath(uri))).size;
+}
+
 export const nativeFileStore: FileStore = {
   readBase64: file => readFile(toPath(file.uri), 'base64'),
 
@@ -33,7 +37,8 @@ export const nativeFileStore: FileStore = {
     const path = `${TEMPORARY_DIRECTORY}/${name}`;
     await mkdir(TEMPORARY_DIRECTORY);
     await writeFile(path, content, encoding);
-    return { uri: toUri(path), name, contentType, sizeBytes: (await stat(path)).size };
+    const uri = toUri(path);
+    return { uri, name, contentType, sizeBytes: await readFileSize(uri) };
   },
 
   async retainFile(file, key) {

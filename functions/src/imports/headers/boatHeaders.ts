@@ -1,6 +1,7 @@
 import type { ImportField } from '../../../../src/domain/importFields';
 import { boats } from '../../../../src/i18n/catalogs/boats';
 import { imports } from '../../../../src/i18n/catalogs/imports';
+import { quotes } from '../../../../src/i18n/catalogs/quotes';
 import { listPhrases } from '../values/choices';
 import { createVocabulary } from '../values/vocabulary';
 import { BROKER_HEADERS, CURRENCY_HEADERS } from './contactHeaders';
@@ -81,13 +82,10 @@ export const findBoatField = createVocabulary<ImportField>({
 export const findPriceListField = createVocabulary<ImportField>({
   shipyard: MAKE_HEADERS,
   model: MODEL_HEADERS,
-  basePrice: listPhrases(imports['field.basePrice'], 'Basispreis'),
+  basePrice: listPhrases(quotes.basePrice, 'Basispreis'),
   currency: CURRENCY_HEADERS,
-  validFrom: listPhrases(imports['field.validFrom'], 'from, valido da'),
-  validUntil: listPhrases(
-    imports['field.validUntil'],
-    'valid to, until, expires, valido al, scadenza',
-  ),
+  validFrom: listPhrases(quotes.validFrom, 'from, valido da'),
+  validUntil: listPhrases(quotes.validUntil, 'valid to, until, expires, valido al, scadenza'),
   optionCode: listPhrases(
     imports['field.optionCode'],
     'optional code, code, SKU, codice, référence, Artikelnummer, código, код, артикул',

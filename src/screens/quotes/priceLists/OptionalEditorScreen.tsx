@@ -4,7 +4,7 @@ import { MissingRecordScreen } from '../../../components/sync/MissingRecordScree
 import { IconButton } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { optionalInputSchema, type Optional } from '../../../domain/priceList';
-import { useDeleteConfirmation } from '../../../hooks/useDeleteConfirmation';
+import { useDeleteAndClose } from '../../../hooks/useDeleteAndClose';
 import { useRecord } from '../../../hooks/useRecords';
 import type { ScreenProps } from '../../../navigation/routes';
 import { updatePriceList } from '../../../services/priceLists';
@@ -15,7 +15,7 @@ export function OptionalEditorScreen({
 }: ScreenProps<'OptionalEditor'>) {
   const { t } = useTranslation();
   const session = useSession();
-  const confirmDeletion = useDeleteConfirmation();
+  const deleteAndClose = useDeleteAndClose();
   // `optionals` is written whole, so the edit applies to the current list, not the one at mount.
   const priceList = useRecord('priceLists', params.priceListId);
   if (!priceList) return <MissingRecordScreen collection="priceLists" />;
@@ -23,25 +23,20 @@ export function OptionalEditorScreen({
   const optional = priceList.optionals.find(({ code }) => code === params.code);
   const otherOptionals = priceList.optionals.filter(other => other !== optional);
 
-  const saveAndClose = async (optionals: Optional[]) => {
+  const saveOptional = async (input: Optional) => {
+    if (otherOptionals.some(({ code }) => code.toLowerCase() === input.code.toLowerCase()))
+      throw new FieldError('code', t('quotes.duplicateCode'));
+    const optionals = optional
+      ? priceList.optionals.map(other => (other === optional ? input : other))
+      : [...otherOptionals, input];
     await updatePriceList(session, priceList, { optionals });
     navigation.goBack();
   };
 
-  const saveOptional = (input: Optional) => {
-    if (otherOptionals.some(({ code }) => code.toLowerCase() === input.code.toLowerCase()))
-      throw new FieldError('code', t('quotes.duplicateCode'));
-    return saveAndClose(
-      optional
-        ? priceList.optionals.map(other => (other === optional ? input : other))
-        : [...otherOptionals, input],
+  const confirmAndDelete = ({ label }: Optional) =>
+    deleteAndClose(label, t('quotes.deletePriceListMessage'), () =>
+      updatePriceList(session, priceList, { optionals: otherOptionals }),
     );
-  };
-
-  async function deleteOptional({ label }: Optional) {
-    if (await confirmDeletion(label, t('quotes.deletePriceListMessage')))
-      await saveAndClose(otherOptionals);
-  }
 
   return (
     <FormScreen
@@ -54,7 +49,7 @@ export function OptionalEditorScreen({
           <IconButton
             icon="trash-outline"
             label={t('quotes.deleteOptional')}
-            onPress={() => deleteOptional(optional)}
+            onPress={() => confirmAndDelete(optional)}
           />
         )
       }
