@@ -52,6 +52,9 @@ const BOAT_ROWS: BoatRow[] = [
   ['Solaris', '47', '', 'sail', 2018, 14.35, 4.36, '1 × 75 hp', 6, 575_000, 'Trieste', 'IT', 'draft'],
 ];
 
+/** Has only an Italian description, which an Open Marine portal refuses. */
+export const UNTRANSLATED_BOAT_ID = 'cranchi-m44-ht';
+
 const OWNER_CONTACT_IDS = ['paolo-bianchi', 'henri-lefevre', 'elena-galli', 'thomas-keller'];
 
 /** Returns a boat record with uploaded illustrations. `index` varies the pictures and the age. */
@@ -135,6 +138,11 @@ export async function seedBoats(): Promise<void> {
   );
   await writeRecords(
     'boats',
-    boats.map((boat, index) => ({ ...boat, ownerContactId: OWNER_CONTACT_IDS[index] ?? null })),
+    boats.map((boat, index) => ({
+      ...boat,
+      ownerContactId: OWNER_CONTACT_IDS[index] ?? null,
+      description:
+        boat.id === UNTRANSLATED_BOAT_ID ? { it: boat.description.it } : boat.description,
+    })),
   );
 }

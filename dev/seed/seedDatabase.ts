@@ -6,6 +6,7 @@ import { seedChat } from './seedChat';
 import { seedContacts } from './seedContacts';
 import { seedDeals } from './seedDeals';
 import { seedEncyclopaedia } from './seedEncyclopaedia';
+import { seedLogo } from './seedLogo';
 import { seedMarketplace } from './seedMarketplace';
 import { seedPublishing } from './seedPublishing';
 import { seedQuotes } from './seedQuotes';
@@ -14,6 +15,7 @@ import { seedShows } from './seedShows';
 /** Fills empty emulators with fictional sample data. */
 export async function seedDatabase(): Promise<void> {
   await seedAccounts();
+  await seedLogo();
   await seedBoats();
   await seedContacts();
   await seedDeals();

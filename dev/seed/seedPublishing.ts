@@ -18,8 +18,16 @@ import { SAMPLE_API_KEY } from '../site/sampleSite';
 import { writeRecords } from '../writeRecords';
 import { WORKGROUPS } from './accounts';
 import { getTimeDaysAgo } from './relativeTime';
+import { UNTRANSLATED_BOAT_ID } from './seedBoats';
 
 const PULL_DELIVERY = { delivery: 'pull', uploadUrl: '', credential: '' } as const;
+
+const MISSING_DESCRIPTION_STATE = {
+  state: 'error',
+  error: 'missingFields',
+  missingFields: ['englishDescription'],
+  syncedAt: null,
+};
 
 const PORTALS_BY_ID: Record<string, PortalInput> = {
   boat24: { name: 'Boat24', format: 'nautix', ...PULL_DELIVERY },
@@ -55,7 +63,10 @@ export async function seedPublishing(): Promise<void> {
     ...boats.filter(boat => boat.type !== 'rib').map(boat => createSyncedListing(boat, 'boat24')),
     ...boats
       .filter(boat => boat.type === 'motor')
-      .map(boat => createSyncedListing(boat, 'rightboat')),
+      .map(boat => ({
+        ...createSyncedListing(boat, 'rightboat'),
+        ...(boat.id === UNTRANSLATED_BOAT_ID && MISSING_DESCRIPTION_STATE),
+      })),
     ...boats
       .filter(boat => boat.id === 'azimut-50-fly')
       .map(boat => ({

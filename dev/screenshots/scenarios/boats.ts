@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
-import type { TranslationKey } from '../../../src/i18n/createI18n';
 import { setPreviewOnline } from '../../browser';
 import { FUNCTIONS_URL, MEDIA_URL } from '../../config';
 import { renderBoatIllustration } from '../../seed/renderBoatIllustration';
+import { openTab, pickFiles, pressButtons, scrollToHeading, typeQuery } from '../interactions';
 import type { Scenario } from '../Scenario';
-
-type Interaction = NonNullable<Scenario['prepare']>;
 
 const params = { boatId: 'prestige-420' };
 const draftParams = { boatId: 'pardo-38' };
@@ -15,142 +13,146 @@ const editor = { name: 'BoatEditor', params } as const;
 const newEditor = { name: 'BoatEditor', params: {} } as const;
 const photos = { name: 'BoatPhotos', params: { boatId: 'azimut-50-fly' } } as const;
 
-function chainInteractions(...interactions: Interaction[]): Interaction {
-  return async (page, t) => {
-    for (const runInteraction of interactions) await runInteraction(page, t);
-  };
-}
-
-function pressControl(key: TranslationKey, role: 'button' | 'tab' = 'button'): Interaction {
-  return (page, t) =>
-    page
-      .getByRole(role, { name: t(key) })
-      .first()
-      .click();
-}
-
-function typeQuery(query: string): Interaction {
-  return page => page.getByRole('searchbox').last().fill(query);
-}
-
-function pressPhoto(number: number): Interaction {
-  return (page, t) =>
-    page.getByRole('button', { name: t('boats.photoPosition', { number, total: 4 }) }).click();
-}
-
-function scrollToHeading(key: TranslationKey): Interaction {
-  return (page, t) =>
-    page
-      .getByRole('heading', { name: t(key) })
-      .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+function pressSecondPhoto(page: Page, t: TFunction): Promise<void> {
+  return pressButtons(page, t('boats.photoPosition', { number: 2, total: 4 }));
 }
 
 async function addTwoPhotos(page: Page, t: TFunction): Promise<void> {
-  await pressControl('boats.addPhotos')(page, t);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressControl('common.chooseFromLibrary')(page, t),
-  ]);
   const buffer = await renderBoatIllustration('motor', 0, 4);
-  await fileChooser.setFiles(
-    ['bow.jpg', 'stern.jpg'].map(name => ({ name, mimeType: 'image/jpeg', buffer })),
-  );
+  const files = ['bow.jpg', 'stern.jpg'].map(name => ({ name, mimeType: 'image/jpeg', buffer }));
+  await pressButtons(page, t('boats.addPhotos'));
+  await pickFiles(page, t('common.chooseFromLibrary'), files);
 }
 
-const openMenu = pressControl('common.moreActions');
-const openEncyclopaedia = pressControl('boats.fillFromEncyclopaedia');
+async function searchEncyclopaedia(page: Page, t: TFunction, query: string): Promise<void> {
+  await pressButtons(page, t('boats.fillFromEncyclopaedia'));
+  await typeQuery(page, query);
+}
 
 export const scenarios: Scenario[] = [
   { name: 'boats', route: 'Boats', states: ['empty', 'loading', 'error', 'offline'] },
-  { name: 'boats-no-results', route: 'Boats', prepare: typeQuery('submarine') },
-  { name: 'boats-filter', route: 'Boats', prepare: pressControl('boats.filterAndSort') },
-  { name: 'boat', route: detail, states: ['empty', 'offline'] },
-  { name: 'boat-relations', route: detail, prepare: scrollToHeading('boats.openDeals') },
-  { name: 'boat-specs', route: detail, prepare: scrollToHeading('boats.field.specs') },
+  { name: 'boats-no-results', route: 'Boats', prepare: page => typeQuery(page, 'submarine') },
+  {
+    name: 'boats-filter',
+    route: 'Boats',
+    prepare: (page, t) => pressButtons(page, t('boats.filterAndSort')),
+  },
+  { name: 'boat', route: detail, states: ['empty', 'loading', 'error', 'offline'] },
+  {
+    name: 'boat-relations',
+    route: detail,
+    prepare: (page, t) => scrollToHeading(page, t('boats.openDeals')),
+  },
+  {
+    name: 'boat-specs',
+    route: detail,
+    prepare: (page, t) => scrollToHeading(page, t('boats.field.specs')),
+  },
   { name: 'boat-draft', route: { name: 'BoatDetail', params: draftParams } },
-  { name: 'boat-menu', route: detail, prepare: openMenu },
+  {
+    name: 'boat-menu',
+    route: detail,
+    prepare: (page, t) => pressButtons(page, t('common.moreActions')),
+  },
   {
     name: 'boat-status',
     route: detail,
-    prepare: chainInteractions(openMenu, pressControl('boats.changeStatus')),
+    prepare: (page, t) => pressButtons(page, t('common.moreActions'), t('boats.changeStatus')),
   },
   {
     name: 'boat-delete',
     route: detail,
-    prepare: chainInteractions(openMenu, pressControl('boats.deleteBoat')),
+    prepare: (page, t) => pressButtons(page, t('common.moreActions'), t('boats.deleteBoat')),
   },
   { name: 'boat-buyers', route: { name: 'BoatBuyers', params } },
   { name: 'boat-buyers-none', route: { name: 'BoatBuyers', params: draftParams } },
   { name: 'boat-editor', route: newEditor },
-  { name: 'boat-editor-invalid', route: newEditor, prepare: pressControl('common.continue') },
-  { name: 'boat-editor-specs', route: editor, prepare: pressControl('boats.step.specs', 'tab') },
-  { name: 'boat-editor-sale', route: editor, prepare: pressControl('boats.step.sale', 'tab') },
+  {
+    name: 'boat-editor-invalid',
+    route: newEditor,
+    prepare: (page, t) => pressButtons(page, t('common.continue')),
+  },
+  ...(['specs', 'sale', 'details'] as const).map((step): Scenario => ({
+    name: `boat-editor-${step}`,
+    route: editor,
+    prepare: (page, t) => openTab(page, t(`boats.step.${step}`)),
+  })),
   {
     name: 'boat-editor-country',
     route: editor,
-    prepare: chainInteractions(
-      pressControl('boats.step.sale', 'tab'),
-      pressControl('boats.field.country'),
-    ),
+    async prepare(page, t) {
+      await openTab(page, t('boats.step.sale'));
+      await pressButtons(page, `${t('boats.field.country')},`);
+    },
   },
   {
-    name: 'boat-editor-details',
-    route: editor,
-    prepare: pressControl('boats.step.details', 'tab'),
+    name: 'encyclopaedia',
+    route: newEditor,
+    prepare: (page, t) => pressButtons(page, t('boats.fillFromEncyclopaedia')),
   },
-  { name: 'encyclopaedia', route: newEditor, prepare: openEncyclopaedia },
   {
     name: 'encyclopaedia-results',
     route: newEditor,
-    states: ['offline'],
-    prepare: chainInteractions(openEncyclopaedia, typeQuery('beneteau oceanis')),
+    states: ['loading', 'offline'],
+    prepare: (page, t) => searchEncyclopaedia(page, t, 'beneteau oceanis'),
   },
   {
     name: 'encyclopaedia-no-results',
     route: newEditor,
-    prepare: chainInteractions(openEncyclopaedia, typeQuery('submarine')),
+    prepare: (page, t) => searchEncyclopaedia(page, t, 'submarine'),
   },
   {
     name: 'encyclopaedia-failed',
     route: editor,
-    prepare: chainInteractions(
-      page => page.route(`${FUNCTIONS_URL}/**`, route => route.abort()),
-      openEncyclopaedia,
-    ),
+    async prepare(page, t) {
+      await page.route(`${FUNCTIONS_URL}/**`, route => route.abort());
+      await pressButtons(page, t('boats.fillFromEncyclopaedia'));
+    },
   },
   {
     name: 'encyclopaedia-preview',
     route: editor,
-    prepare: chainInteractions(openEncyclopaedia, pressControl('boats.source.sample')),
+    prepare: (page, t) =>
+      pressButtons(page, t('boats.fillFromEncyclopaedia'), t('boats.source.sample')),
   },
   { name: 'boat-photos', route: photos },
   { name: 'boat-photos-none', route: { name: 'BoatPhotos', params: draftParams } },
-  { name: 'boat-photos-source', route: photos, prepare: pressControl('boats.addPhotos') },
-  { name: 'boat-photos-menu', route: photos, prepare: pressPhoto(2) },
+  {
+    name: 'boat-photos-source',
+    route: photos,
+    prepare: (page, t) => pressButtons(page, t('boats.addPhotos')),
+  },
+  { name: 'boat-photos-menu', route: photos, prepare: pressSecondPhoto },
   {
     name: 'boat-photos-viewer',
     route: photos,
-    prepare: chainInteractions(pressPhoto(2), pressControl('boats.viewPhoto')),
+    async prepare(page, t) {
+      await pressSecondPhoto(page, t);
+      await pressButtons(page, t('boats.viewPhoto'));
+    },
   },
   {
     name: 'boat-photos-offline',
     route: photos,
-    prepare: chainInteractions(page => setPreviewOnline(page, false), addTwoPhotos),
+    async prepare(page, t) {
+      await setPreviewOnline(page, false);
+      await addTwoPhotos(page, t);
+    },
   },
   {
     name: 'boat-photos-uploading',
     route: photos,
-    prepare: chainInteractions(
-      page => page.route(`${MEDIA_URL}/**`, () => undefined),
-      addTwoPhotos,
-    ),
+    async prepare(page, t) {
+      await page.route(`${MEDIA_URL}/**`, () => undefined);
+      await addTwoPhotos(page, t);
+    },
   },
   {
     name: 'boat-photos-failed',
     route: photos,
-    prepare: chainInteractions(
-      page => page.route(`${MEDIA_URL}/**`, route => route.abort()),
-      addTwoPhotos,
-    ),
+    async prepare(page, t) {
+      await page.route(`${MEDIA_URL}/**`, route => route.abort());
+      await addTwoPhotos(page, t);
+    },
   },
 ];

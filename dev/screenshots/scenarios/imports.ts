@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { RecordType } from '../../../src/domain/importFields';
 import { FUNCTIONS_URL } from '../../config';
+import { pickFiles, pressButtons } from '../interactions';
 import type { Scenario } from '../Scenario';
 
 const CONTACT_HEADER = 'First name;Last name;Company;Mobile;Email;Birthday;Notes';
@@ -24,16 +25,9 @@ function createRoute(recordType: RecordType) {
   return { name: 'Import', params: { recordType } } as const;
 }
 
-async function chooseFile(page: Page, t: TFunction, content: string) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: t('imports.chooseFile') }).click(),
-  ]);
-  await chooser.setFiles({
-    name: 'office-2026.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
+function chooseFile(page: Page, t: TFunction, content: string) {
+  const file = { name: 'office-2026.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return pickFiles(page, t('imports.chooseFile'), file);
 }
 
 async function openMapping(page: Page, t: TFunction, content: string) {
@@ -76,7 +70,7 @@ export const scenarios: Scenario[] = [
     route,
     async prepare(page, t) {
       await openMapping(page, t, CONTACTS);
-      await page.getByRole('button', { name: /^First name/ }).click();
+      await pressButtons(page, /^First name/);
     },
   },
   {
@@ -84,7 +78,7 @@ export const scenarios: Scenario[] = [
     route,
     async prepare(page, t) {
       await openMapping(page, t, CONTACTS);
-      await page.getByRole('button', { name: t('imports.encoding') }).click();
+      await pressButtons(page, t('imports.encoding'));
     },
   },
   { name: 'import-preview', route, prepare: (page, t) => openPreview(page, t, CONTACTS) },
@@ -104,7 +98,7 @@ export const scenarios: Scenario[] = [
     async prepare(page, t) {
       await openPreview(page, t, CONTACTS);
       await page.route(`${FUNCTIONS_URL}/**`, request => step === 'interrupted' && request.abort());
-      await page.getByRole('button', { name: t('imports.start') }).click();
+      await pressButtons(page, t('imports.start'));
       await page.getByText(t(`imports.${step}Title`)).waitFor();
     },
   })),
@@ -114,14 +108,14 @@ export const scenarios: Scenario[] = [
     // These rows create nothing, so the seed data stays as it is.
     async prepare(page, t) {
       await openPreview(page, t, [CONTACT_HEADER, NAMELESS_ROWS, CONTACT_HEADER].join('\n'));
-      await page.getByRole('button', { name: t('imports.showReport') }).click();
+      await pressButtons(page, t('imports.showReport'));
       await page.getByText(t('imports.finishedTitle')).waitFor();
     },
   },
   {
     name: 'export',
     route: { name: 'Export' },
-    states: ['empty'],
+    states: ['empty', 'offline'],
     prepare: page => page.getByText(/^\d+$/).filter({ visible: true }).nth(1).waitFor(),
   },
   { name: 'export-member', route: { name: 'Export' }, account: 'member' },

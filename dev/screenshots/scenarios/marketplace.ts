@@ -1,3 +1,4 @@
+import { openTab, pressButtons, typeQuery } from '../interactions';
 import type { Scenario } from '../Scenario';
 
 const marketplaceRoute = { name: 'Marketplace' } as const;
@@ -11,16 +12,39 @@ export const scenarios: Scenario[] = [
   {
     name: 'berth',
     route: { name: 'BerthDetail', params: { berthId: 'berth-d-31' } },
-    states: ['offline'],
+    states: ['empty', 'offline'],
+  },
+  {
+    name: 'berths-no-results',
+    route: { name: 'BerthList' },
+    prepare: page => typeQuery(page, 'submarine'),
   },
   { name: 'berth-editor', route: { name: 'BerthEditor', params: { berthId: 'berth-c-08' } } },
   { name: 'marketplace', route: marketplaceRoute, states: ['loading', 'error', 'offline'] },
   {
     name: 'marketplace-berths',
     route: marketplaceRoute,
-    prepare: (page, t) => page.getByRole('tab', { name: t('berths.title') }).click(),
+    prepare: (page, t) => openTab(page, t('berths.title')),
   },
-  { name: 'marketplace-boat', route: { name: 'SharedBoat', params: { boatId: 'amel-50' } } },
+  {
+    name: 'marketplace-no-results',
+    route: marketplaceRoute,
+    prepare: page => typeQuery(page, 'submarine'),
+  },
+  {
+    name: 'marketplace-filter',
+    route: marketplaceRoute,
+    prepare: (page, t) => pressButtons(page, t('marketplace.filter')),
+  },
+  {
+    name: 'marketplace-boat',
+    route: { name: 'SharedBoat', params: { boatId: 'amel-50' } },
+    states: ['error', 'offline'],
+  },
+  {
+    name: 'marketplace-boat-withdrawn',
+    route: { name: 'SharedBoat', params: { boatId: 'withdrawn' } },
+  },
   { name: 'marketplace-berth', route: { name: 'SharedBerth', params: { berthId: 'berth-1436' } } },
   {
     name: 'marketplace-offered-boat',

@@ -1,14 +1,45 @@
 import { FUNCTIONS_URL } from '../../config';
+import { ACCOUNTS } from '../../seed/accounts';
+import { writeRecords } from '../../writeRecords';
+import { pressButtons } from '../interactions';
 import type { Scenario } from '../Scenario';
 
 const pulledPortal = { name: 'PortalDetail', params: { channelId: 'boat24' } } as const;
 const pushedPortalParams = { channelId: 'vetrina-ligure' };
+
+/** A withdrawal stays queued until the portal's next upload, unlike a new listing. */
+function queueWithdrawal(): Promise<void> {
+  return writeRecords('channels', [
+    {
+      id: 'vitrine-azur',
+      workgroupId: ACCOUNTS.partner.workgroupId,
+      name: 'Vitrine Azur',
+      format: 'openMarine',
+      delivery: 'push',
+      withdrawnBoatIds: ['amel-50'],
+    },
+  ]);
+}
 
 export const scenarios: Scenario[] = [
   {
     name: 'publishing',
     route: { name: 'Publishing', params: { boatId: 'azimut-50-fly' } },
     states: ['offline'],
+  },
+  {
+    name: 'publishing-missing-fields',
+    route: { name: 'Publishing', params: { boatId: 'cranchi-m44-ht' } },
+    account: 'member',
+  },
+  {
+    name: 'publishing-queued',
+    route: { name: 'Publishing', params: { boatId: 'amel-50' } },
+    account: 'partner',
+    async prepare(page, t) {
+      await queueWithdrawal();
+      await page.getByText(t('publishing.state.queued')).waitFor();
+    },
   },
   {
     name: 'publishing-no-photo',
@@ -25,21 +56,29 @@ export const scenarios: Scenario[] = [
     route: { name: 'PortalList' },
     states: ['empty', 'loading', 'error', 'offline'],
   },
-  { name: 'portal-pull', route: pulledPortal, states: ['offline'] },
+  { name: 'portal-pull', route: pulledPortal, states: ['empty', 'loading', 'error', 'offline'] },
   {
     name: 'portal-disconnect',
     route: pulledPortal,
-    prepare: (page, t) => page.getByRole('button', { name: t('publishing.disconnect') }).click(),
+    prepare: (page, t) => pressButtons(page, t('publishing.disconnect')),
   },
-  { name: 'portal-push', route: { name: 'PortalDetail', params: pushedPortalParams } },
+  {
+    name: 'portal-push',
+    route: { name: 'PortalDetail', params: pushedPortalParams },
+    states: ['offline'],
+  },
   { name: 'portal-editor', route: { name: 'PortalEditor', params: pushedPortalParams } },
   {
     name: 'portal-new',
     route: { name: 'NewPortal' },
     prepare: (page, t) => page.getByText(t('publishing.delivery.push'), { exact: true }).click(),
   },
-  { name: 'api-keys', route: { name: 'ApiKeyList' }, states: ['empty'] },
-  { name: 'api-key-new', route: { name: 'NewApiKey' } },
+  {
+    name: 'api-keys',
+    route: { name: 'ApiKeyList' },
+    states: ['empty', 'loading', 'error', 'offline'],
+  },
+  { name: 'api-key-new', route: { name: 'NewApiKey' }, states: ['offline'] },
   {
     name: 'api-key-created',
     route: { name: 'NewApiKey' },
@@ -47,7 +86,7 @@ export const scenarios: Scenario[] = [
     account: 'partner',
     async prepare(page, t) {
       await page.getByLabel(t('publishing.keyName')).fill('azur.example');
-      await page.getByRole('button', { name: t('publishing.generateKey') }).click();
+      await pressButtons(page, t('publishing.generateKey'));
       await page.getByText(FUNCTIONS_URL).waitFor();
     },
   },

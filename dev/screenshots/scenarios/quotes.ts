@@ -1,14 +1,11 @@
 import type { Page } from 'playwright-core';
+import { pressButtons, typeQuery } from '../interactions';
 import type { Scenario } from '../Scenario';
 
 const draft = { quoteId: 'k7m2qd' };
 const priceList = { priceListId: 'levante-28-open' };
 const expiredPriceList = { priceListId: 'tramontana-40-cruiser' };
 const boatId = 'azimut-50-fly';
-
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).last().click();
-}
 
 function waitForPdf(page: Page): Promise<void> {
   return page.getByAltText('PDF page 1').waitFor();
@@ -23,9 +20,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'quote-list-no-results',
     route: { name: 'QuoteList' },
-    prepare: page => page.getByRole('searchbox').fill('submarine'),
+    prepare: page => typeQuery(page, 'submarine'),
   },
-  { name: 'quote', route: { name: 'QuoteDetail', params: draft }, states: ['offline'] },
+  { name: 'quote', route: { name: 'QuoteDetail', params: draft }, states: ['empty', 'offline'] },
   { name: 'quote-of-colleague', route: { name: 'QuoteDetail', params: { quoteId: 'b9w3ne' } } },
   {
     name: 'quote-menu',
@@ -35,6 +32,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'quote-editor',
     route: { name: 'QuoteEditor', params: { contactId: 'marco-rossi', ...expiredPriceList } },
+  },
+  {
+    name: 'quote-editor-new',
+    route: { name: 'QuoteEditor', params: {} },
+    states: ['empty', 'loading', 'error'],
   },
   {
     name: 'quote-editor-models',
@@ -53,6 +55,12 @@ export const scenarios: Scenario[] = [
   },
   { name: 'quote-pdf', route: { name: 'QuotePdf', params: draft }, prepare: waitForPdf },
   {
+    name: 'quote-pdf-of-colleague',
+    route: { name: 'QuotePdf', params: draft },
+    account: 'member',
+    prepare: waitForPdf,
+  },
+  {
     name: 'quote-pdf-chat',
     route: { name: 'QuotePdf', params: draft },
     prepare: (page, t) => pressButtons(page, t('quotes.sendInChat')),
@@ -68,8 +76,26 @@ export const scenarios: Scenario[] = [
     route: { name: 'BoatPdf', params: { boatId, documentType: 'brochure', lang: 'fr' } },
     states: ['loading', 'error', 'offline'],
   },
-  { name: 'price-lists', route: { name: 'PriceLists' }, states: ['empty'] },
-  { name: 'price-list', route: { name: 'PriceListDetail', params: expiredPriceList } },
+  {
+    name: 'spec-sheet-pdf',
+    route: {
+      name: 'BoatPdf',
+      params: { boatId: 'amel-50', documentType: 'specSheet', lang: 'en' },
+    },
+    // This workgroup has no logo.
+    account: 'partner',
+    prepare: waitForPdf,
+  },
+  {
+    name: 'price-lists',
+    route: { name: 'PriceLists' },
+    states: ['empty', 'loading', 'error', 'offline'],
+  },
+  {
+    name: 'price-list',
+    route: { name: 'PriceListDetail', params: expiredPriceList },
+    states: ['offline'],
+  },
   { name: 'price-list-editor', route: { name: 'PriceListEditor', params: priceList } },
   {
     name: 'price-list-optional',
