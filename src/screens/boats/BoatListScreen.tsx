@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatFilterSheet } from '../../components/boats/BoatFilterSheet';
-import { CacheLoadState } from '../../components/sync/CacheLoadState';
+import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { Button, EmptyState, IconButton, Screen, TabHeader } from '../../components/ui';
+import { Button, IconButton, Screen, TabHeader } from '../../components/ui';
 import { DEFAULT_BOAT_FILTER } from '../../domain/boatFilter';
 import { useBoats } from '../../hooks/useBoats';
-import { useIsLoaded } from '../../hooks/useRecords';
 import { BoatList } from './BoatList';
 
 export function BoatListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const boats = useBoats();
-  const isLoaded = useIsLoaded('boats');
   const [filter, setFilter] = useState(DEFAULT_BOAT_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const hasBoats = boats.length > 0;
@@ -34,10 +32,11 @@ export function BoatListScreen() {
         <IconButton icon="add" variant="primary" label={t('boats.newBoat')} onPress={openEditor} />
       </TabHeader>
       <OfflineBanner />
-      {hasBoats && <BoatList boats={boats} filter={filter} onChangeFilter={setFilter} />}
-      {!hasBoats && !isLoaded && <CacheLoadState />}
-      {!hasBoats && isLoaded && (
-        <EmptyState
+      {hasBoats ? (
+        <BoatList boats={boats} filter={filter} onChangeFilter={setFilter} />
+      ) : (
+        <EmptyCollectionState
+          collection="boats"
           icon="boat-outline"
           title={t('boats.emptyTitle')}
           message={t('boats.emptyMessage')}
@@ -49,7 +48,7 @@ export function BoatListScreen() {
             label={t('common.import')}
             onPress={() => navigation.navigate('Import', { recordType: 'boats' })}
           />
-        </EmptyState>
+        </EmptyCollectionState>
       )}
       <BoatFilterSheet
         isOpen={isFilterOpen}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRemoteRecordScreen } from '../../components/placeholders/MissingRemoteRecordScreen';
 import { Button } from '../../components/ui';
 import { useConversationList } from '../../context/ChatContext';
 import { useSession } from '../../context/SessionContext';
 import type { Conversation } from '../../domain/conversation';
 import { useFetch } from '../../hooks/useRemoteData';
 import { fetchConversation } from '../../services/chat/conversations';
-import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 interface ConversationLoaderProps {
   conversationId: string;

@@ -1,11 +1,11 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { MissingRemoteRecordScreen } from '../../components/placeholders/MissingRemoteRecordScreen';
 import { useSession } from '../../context/SessionContext';
 import type { MarketplaceItem } from '../../domain/marketplace';
 import { useSubscription } from '../../hooks/useRemoteData';
 import { subscribeToSharedRecord } from '../../services/marketplace';
-import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 interface SharedRecordLoaderProps<Item> extends MarketplaceItem {
   schema: z.ZodType<Item>;

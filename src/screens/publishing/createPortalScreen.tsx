@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRemoteRecordScreen } from '../../components/placeholders/MissingRemoteRecordScreen';
 import type { Portal } from '../../domain/channel';
 import { usePortals } from '../../hooks/usePublishing';
-import { MissingRemoteRecordScreen } from '../MissingRemoteRecordScreen';
 
 /** Returns a screen that renders `Content` while the portal in its route exists. */
 export function createPortalScreen(Content: ComponentType<{ portal: Portal }>) {

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { CacheLoadState } from '../../components/sync/CacheLoadState';
+import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { Button, EmptyState, IconButton, Screen, StackHeader } from '../../components/ui';
-import { useIsLoaded, useRecordsById } from '../../hooks/useRecords';
+import { Button, IconButton, Screen, StackHeader } from '../../components/ui';
+import { useRecordsById } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoPriceListsState } from './priceLists/NoPriceListsState';
 import { QuoteList } from './QuoteList';
 
 export function QuoteListScreen({ navigation }: ScreenProps<'QuoteList'>) {
   const { t } = useTranslation();
-  const isLoaded = useIsLoaded('quotes');
   const hasQuotes = useRecordsById('quotes').size > 0;
   const hasPriceLists = useRecordsById('priceLists').size > 0;
   const newQuoteProps = {
@@ -19,16 +18,16 @@ export function QuoteListScreen({ navigation }: ScreenProps<'QuoteList'>) {
 
   function renderContent() {
     if (hasQuotes) return <QuoteList />;
-    if (!isLoaded) return <CacheLoadState />;
     if (!hasPriceLists) return <NoPriceListsState />;
     return (
-      <EmptyState
+      <EmptyCollectionState
+        collection="quotes"
         icon="document-text-outline"
         title={t('quotes.emptyTitle')}
         message={t('quotes.emptyMessage')}
       >
         <Button icon="add" {...newQuoteProps} />
-      </EmptyState>
+      </EmptyCollectionState>
     );
   }
 

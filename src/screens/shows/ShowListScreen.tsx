@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CacheLoadState } from '../../components/sync/CacheLoadState';
+import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
   Button,
-  EmptyState,
   IconAvatar,
   IconButton,
   ListRow,
@@ -16,7 +15,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { listShows, SHOW_PERIODS, type ShowPeriod } from '../../domain/show';
-import { useIsLoaded, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,7 +23,6 @@ import { ShowBadges } from './ShowBadges';
 
 export function ShowListScreen({ navigation }: ScreenProps<'ShowList'>) {
   const { t } = useTranslation();
-  const isLoaded = useIsLoaded('shows');
   const [period, setPeriod] = useState<ShowPeriod>('upcoming');
   const shows = listShows(useRecords('shows'), period, useToday());
   const openEditor = () => navigation.navigate('ShowEditor', {});
@@ -43,7 +41,7 @@ export function ShowListScreen({ navigation }: ScreenProps<'ShowList'>) {
           getLabel={option => t(`shows.period.${option}`)}
         />
       </ScreenToolbar>
-      {shows.length > 0 && (
+      {shows.length > 0 ? (
         <ScreenList
           data={shows}
           keyExtractor={show => show.id}
@@ -61,16 +59,15 @@ export function ShowListScreen({ navigation }: ScreenProps<'ShowList'>) {
             </RowGroupItem>
           )}
         />
-      )}
-      {shows.length === 0 && !isLoaded && <CacheLoadState />}
-      {shows.length === 0 && isLoaded && (
-        <EmptyState
+      ) : (
+        <EmptyCollectionState
+          collection="shows"
           icon="flag-outline"
           title={t(`shows.emptyTitle.${period}`)}
           message={t('shows.emptyMessage')}
         >
           <Button icon="add" label={t('shows.addShow')} onPress={openEditor} />
-        </EmptyState>
+        </EmptyCollectionState>
       )}
     </Screen>
   );

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CacheLoadState } from '../../../components/sync/CacheLoadState';
-import { Button, EmptyState } from '../../../components/ui';
+import { EmptyCollectionState } from '../../../components/placeholders/EmptyCollectionState';
+import { Button } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useIsLoaded } from '../../../hooks/useRecords';
 import { UploadButton } from './UploadButton';
 
 /** Fills a screen that needs a price list while the phone has none. */
@@ -11,9 +10,9 @@ export function NoPriceListsState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  if (!useIsLoaded('priceLists')) return <CacheLoadState />;
   return (
-    <EmptyState
+    <EmptyCollectionState
+      collection="priceLists"
       icon="pricetags-outline"
       title={t('quotes.noPriceListsTitle')}
       message={t(`quotes.noPriceLists.${role}`)}
@@ -29,6 +28,6 @@ export function NoPriceListsState() {
           />
         </>
       )}
-    </EmptyState>
+    </EmptyCollectionState>
   );
 }

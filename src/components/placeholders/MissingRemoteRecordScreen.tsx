@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, LoadState, Screen, StackHeader, type IconName } from '../components/ui';
-import type { RemoteData } from '../hooks/useRemoteData';
+import type { RemoteData } from '../../hooks/useRemoteData';
+import { EmptyState, LoadState, Screen, StackHeader, type IconName } from '../ui';
 
 interface MissingRemoteRecordScreenProps {
   /** The request for the record. `loaded` means that the server has none. */
