@@ -60,6 +60,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'chat-thread-new',
     route: { name: 'NewChat' },
+    // Another account, so that the new conversation does not show in the admin's list.
+    account: 'member',
     async prepare(page, t) {
       await pressButtons(page, ACCOUNTS.italianMember.name);
       await page.getByText(t('chat.noMessagesMessage')).waitFor();

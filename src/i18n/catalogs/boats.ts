@@ -475,7 +475,7 @@ export const boats = {
     fr: 'Marque, modèle ou nom',
     de: 'Werft, Modell oder Name',
     es: 'Marca, modelo o nombre',
-    ru: 'Верфь, модель, название',
+    ru: 'Верфь, модель, имя',
     nl: 'Merk, model of naam',
   },
   filterAndSort: {
@@ -970,11 +970,11 @@ export const boats = {
   },
   findModelMessage: {
     en: 'Search the encyclopaedia, your own boats and the marketplace.',
-    it: 'Cerca nell’enciclopedia, tra le tue barche e nel marketplace.',
-    fr: 'Cherchez dans l’encyclopédie, vos bateaux et la place de marché.',
+    it: 'Cerca nell’enciclopedia, tra le tue barche e nel mercato.',
+    fr: 'Cherchez dans l’encyclopédie, vos bateaux et le marché.',
     de: 'Durchsuchen Sie das Lexikon, Ihre Boote und den Marktplatz.',
     es: 'Busca en la enciclopedia, tus barcos y el mercado.',
-    ru: 'Поиск по энциклопедии, вашим лодкам и маркетплейсу.',
+    ru: 'Поиск по энциклопедии, вашим лодкам и бирже.',
     nl: 'Zoek in de encyclopedie, je eigen boten en de marktplaats.',
   },
   noModelMessage: {

@@ -2,7 +2,7 @@ import type { Catalog } from '../Catalog';
 
 export const chat = {
   chat: { en: 'Chat', it: 'Chat', fr: 'Chat', de: 'Chat', es: 'Chat', ru: 'Чат', nl: 'Chat' },
-  you: { en: 'You', it: 'Tu', fr: 'Vous', de: 'Sie', es: 'Tú', ru: 'Вы', nl: 'U' },
+  you: { en: 'You', it: 'Tu', fr: 'Vous', de: 'Sie', es: 'Tú', ru: 'Вы', nl: 'Jij' },
   namesAndYou: {
     en: '{{names}} and you',
     it: '{{names}} e tu',
@@ -10,7 +10,7 @@ export const chat = {
     de: '{{names}} und Sie',
     es: '{{names}} y tú',
     ru: '{{names}} и вы',
-    nl: '{{names}} en u',
+    nl: '{{names}} en jij',
   },
   external: {
     en: 'External',
@@ -77,7 +77,7 @@ export const chat = {
     de: 'Sie sind offline. Neue Nachrichten kommen, sobald Sie Empfang haben.',
     es: 'Sin conexión. Los mensajes llegarán cuando haya cobertura.',
     ru: 'Нет сети. Новые сообщения придут, когда появится связь.',
-    nl: 'U bent offline. Nieuwe berichten komen zodra u bereik hebt.',
+    nl: 'Je bent offline. Nieuwe berichten komen zodra je bereik hebt.',
   },
   offlineComposer: {
     en: 'You can’t send while offline. Your draft is kept.',
@@ -86,7 +86,7 @@ export const chat = {
     de: 'Offline können Sie nicht senden. Ihr Entwurf bleibt erhalten.',
     es: 'No puedes enviar sin conexión. Tu borrador se conserva.',
     ru: 'Без сети отправка недоступна. Черновик сохранён.',
-    nl: 'Offline kunt u niet verzenden. Uw concept blijft bewaard.',
+    nl: 'Offline kun je niet verzenden. Je concept blijft bewaard.',
   },
   reconnecting: {
     en: 'Reconnecting',
@@ -122,7 +122,7 @@ export const chat = {
     de: 'Sie sind nicht mehr Mitglied dieses Chats.',
     es: 'Ya no formas parte de este chat.',
     ru: 'Вы больше не участник этого чата.',
-    nl: 'U bent geen lid meer van deze chat.',
+    nl: 'Je bent geen lid meer van deze chat.',
   },
   backToChats: {
     en: 'Back to chats',
@@ -311,7 +311,7 @@ export const chat = {
     de: 'Für Personen außerhalb Ihrer Firma geben Sie die vollständige E-Mail-Adresse ein.',
     es: 'Para escribir a alguien de otra empresa, introduce su correo completo.',
     ru: 'Чтобы найти человека из другой компании, введите его полный адрес эл. почты.',
-    nl: 'Voer voor iemand buiten uw bedrijf het volledige e-mailadres in.',
+    nl: 'Voer voor iemand buiten je bedrijf het volledige e-mailadres in.',
   },
   findByEmail: {
     en: 'Find by email',
@@ -509,7 +509,7 @@ export const chat = {
     de: 'Sie sehen die Gruppe und ihre Nachrichten dann nicht mehr.',
     es: 'Dejarás de ver el grupo y sus mensajes.',
     ru: 'Вы потеряете доступ к группе и её сообщениям.',
-    nl: 'U ziet de groep en de berichten dan niet meer.',
+    nl: 'Je ziet de groep en de berichten dan niet meer.',
   },
   noAccountTitle: {
     en: 'This contact isn’t on Keelson',

@@ -509,7 +509,7 @@ export const imports = {
     en: 'These figures count rows. A price list has one for each option.',
     it: 'I numeri contano le righe. Un listino ne ha una per optional.',
     fr: 'Ces chiffres comptent les lignes. Un tarif en a une par option.',
-    de: 'Gezählt werden Zeilen. Eine Preisliste hat eine je Option.',
+    de: 'Gezählt werden Zeilen. Jede Option ist eine eigene Zeile.',
     es: 'Las cifras cuentan filas. Una lista tiene una por opción.',
     ru: 'Считаются строки: в прайс-листе по одной на опцию.',
     nl: 'Dit zijn aantallen rijen. Een prijslijst heeft er één per optie.',

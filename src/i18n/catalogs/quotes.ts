@@ -683,10 +683,10 @@ export const quotes = {
   sendBrochure: {
     en: 'Send brochure',
     it: 'Invia brochure',
-    fr: 'Envoyer la brochure',
+    fr: 'Brochure',
     de: 'Exposé senden',
     es: 'Enviar folleto',
-    ru: 'Отправить брошюру',
+    ru: 'Брошюра',
     nl: 'Brochure sturen',
   },
   'document.brochure': {
@@ -786,7 +786,7 @@ export const quotes = {
     de: '{{name}} betreut dann dieses Angebot, und Sie können es nicht mehr ändern.',
     es: '{{name}} gestionará este presupuesto y ya no podrás modificarlo.',
     ru: 'Предложение будет вести {{name}}, а вы больше не сможете его изменять.',
-    nl: '{{name}} gaat deze offerte beheren en u kunt deze niet meer wijzigen.',
+    nl: '{{name}} gaat deze offerte beheren en jij kunt hem niet meer wijzigen.',
   },
   deletePriceList: {
     en: 'Delete price list',

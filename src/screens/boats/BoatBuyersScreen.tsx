@@ -24,9 +24,11 @@ export const BoatBuyersScreen = createBoatScreen(function BoatBuyers({ boat }) {
   const formatters = useFormat();
   const { buyers } = useBoatRelations(boat);
 
-  function summarizeHabits({ budgetMax, homePort }: Habits): string {
+  function summarizeHabits({ boatTypes, budgetMax, homePort }: Habits): string {
     return joinDetails(
-      budgetMax !== null && t('boats.buyerBudget', { price: formatters.formatPrice(budgetMax) }),
+      budgetMax === null
+        ? boatTypes.map(type => t(`boats.type.${type}`)).join(', ')
+        : t('boats.buyerBudget', { price: formatters.formatPrice(budgetMax) }),
       homePort,
     );
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { EmptyState, ScreenList, ScreenToolbar, SectionLoadState } from '../../components/ui';
+import { EmptyState, ScreenList, SectionLoadState } from '../../components/ui';
 import type { SpecProposal } from '../../domain/encyclopaedia';
 import { spacing } from '../../theme/tokens';
 import { ProposalRow } from './ProposalRow';
@@ -30,14 +30,16 @@ export function ProposalList({ proposals, status, reload, onSelect }: ProposalLi
           contentContainerStyle={styles.content}
           renderItem={({ item }) => <ProposalRow proposal={item} onPress={() => onSelect(item)} />}
           ListFooterComponent={
-            <ScreenToolbar>
-              {isIncomplete && <SectionLoadState status={status} onRetry={reload} />}
-            </ScreenToolbar>
+            isIncomplete ? <SectionLoadState status={status} onRetry={reload} /> : null
           }
+          ListFooterComponentStyle={styles.footer}
         />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { SpecSection, useSpecFormatter } from '../../components/boats/BoatSpecPanels';
 import { Banner, Button, RowGroup, ScreenContent, ScreenToolbar } from '../../components/ui';
 import { planSpecFill, type ModelSpecs, type SpecProposal } from '../../domain/encyclopaedia';
+import { spacing } from '../../theme/tokens';
 import { ProposalRow } from './ProposalRow';
 
 interface ProposalPreviewProps {
@@ -31,6 +34,7 @@ export function ProposalPreview({ proposal, currentSpecs, onFill, onBack }: Prop
           specs={keptFields.map(field => formatSpec(currentSpecs, field))}
         />
       </ScreenContent>
+      <Divider bold style={styles.divider} />
       <ScreenToolbar>
         {filledFields.length > 0 && (
           <Button
@@ -43,3 +47,5 @@ export function ProposalPreview({ proposal, currentSpecs, onFill, onBack }: Prop
     </>
   );
 }
+
+const styles = StyleSheet.create({ divider: { marginBottom: spacing.md } });

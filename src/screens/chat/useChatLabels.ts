@@ -19,7 +19,9 @@ export function useChatLabels() {
     const dayCount = countDaysBetween(toCalendarDate(time), today);
     if (dayCount <= 0) return t('common.today');
     if (dayCount === 1) return t('common.yesterday');
-    return dayCount < 7 ? formatWeekday(time) : formatShortDate(time);
+    if (dayCount >= 7) return formatShortDate(time);
+    // Most of the languages write weekdays in lower case, but here each one starts a label.
+    return formatWeekday(time).replace(/^./, initial => initial.toUpperCase());
   }
 
   function formatTimeOrDay(time: number): string {
