@@ -37,7 +37,7 @@ import { ExpiryBanner } from './ExpiryBanner';
 
 function PriceListSummary({ priceList }: { priceList: PriceList }) {
   const { t } = useTranslation();
-  const { formatDate, formatPrice } = useFormat();
+  const { formatShortDate, formatPrice } = useFormat();
   const { validFrom, validUntil } = priceList;
   return (
     <>
@@ -60,11 +60,11 @@ function PriceListSummary({ priceList }: { priceList: PriceList }) {
         <FieldRow>
           <LabeledValue
             label={t('quotes.validFrom')}
-            value={validFrom ? formatDate(validFrom) : '–'}
+            value={validFrom ? formatShortDate(validFrom) : '–'}
           />
           <LabeledValue
             label={t('quotes.validUntil')}
-            value={validUntil ? formatDate(validUntil) : '–'}
+            value={validUntil ? formatShortDate(validUntil) : '–'}
           />
         </FieldRow>
       </Panel>
