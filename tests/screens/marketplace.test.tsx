@@ -120,6 +120,15 @@ describe('an offered network boat', () => {
     expect(await screen.findByText(`Amel ${boat.model}`)).toBeOnTheScreen();
   });
 
+  it('is marked in the marketplace', async () => {
+    const { user, boat } = await createOfferedBoat();
+    await renderApp(user, { name: 'Marketplace' });
+
+    await fillField('Make, model or name', boat.model);
+
+    expect(await screen.findByText('In your boats')).toBeOnTheScreen();
+  });
+
   it('offers no editing', async () => {
     const { user, boat } = await createOfferedBoat();
     await renderApp(user, { name: 'BoatDetail', params: { boatId: boat.id } });

@@ -145,6 +145,7 @@ export const scenarios: Scenario[] = [
     async prepare(page, t) {
       await page.route(`${MEDIA_URL}/**`, () => undefined);
       await addTwoPhotos(page, t);
+      await page.getByText(t('boats.uploading')).waitFor();
     },
   },
   {
@@ -153,6 +154,7 @@ export const scenarios: Scenario[] = [
     async prepare(page, t) {
       await page.route(`${MEDIA_URL}/**`, route => route.abort());
       await addTwoPhotos(page, t);
+      await page.getByText(t('boats.uploadFailed')).waitFor();
     },
   },
 ];

@@ -31,7 +31,7 @@ export function StepTabs({ labels, selectedIndex, onSelect }: StepTabsProps) {
               ]}
             />
             <Text
-              variant="label"
+              variant={index === selectedIndex ? 'label' : 'small'}
               align="center"
               color={index === selectedIndex ? 'primary' : 'textSecondary'}
               numberOfLines={1}
