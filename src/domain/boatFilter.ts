@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { boatTypeSchema, getBoatTitle, type Boat } from './boat';
 import { priceInput } from './fields';
+import { isWithinBounds } from './isWithinBounds';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import { splitModelTokens } from './modelSearch';
 import { normalizeSearchText, splitSearchWords } from './searchText';
@@ -43,16 +44,6 @@ export const DEFAULT_BOAT_FILTER: BoatFilter = {
   priceMinEur: null,
   priceMaxEur: null,
 };
-
-/** Bounds are inclusive, and an unknown value fails any bound. */
-export function isWithinBounds(
-  value: number | null,
-  min: number | null = null,
-  max: number | null = null,
-): boolean {
-  if (value === null) return min === null && max === null;
-  return value >= (min ?? -Infinity) && value <= (max ?? Infinity);
-}
 
 /** Starts with the title, so it is also the alphabetical sort key. The unspaced title finds `oceanis46`. */
 const getSearchText = memoizeByIdentity((boat: Boat) => {

@@ -46,6 +46,7 @@ export type Contact = z.infer<typeof contactSchema>;
 
 /** Applies to `phones` and to `emails`. */
 export const MAX_ADDRESS_COUNT = 20;
+export const MAX_TAG_COUNT = 50;
 
 export const phoneInput = shortTextInput.regex(/(\d\D*){3}/, 'validation.phone');
 
@@ -54,7 +55,7 @@ export const contactInputSchema = z.object({
   company: shortTextInput,
   phones: z.array(phoneInput).max(MAX_ADDRESS_COUNT),
   emails: z.array(emailInput).max(MAX_ADDRESS_COUNT),
-  tags: z.array(requiredTextInput).max(50),
+  tags: z.array(requiredTextInput).max(MAX_TAG_COUNT),
   lang: localeSchema.nullable(),
   habits: z
     .object({

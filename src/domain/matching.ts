@@ -1,6 +1,7 @@
 import type { Boat } from './boat';
 import type { Contact, Habits } from './contact';
 import { getLinkId, type ContactBoatLink } from './contactBoatLink';
+import { isWithinBounds } from './isWithinBounds';
 
 export type MatchableBoat = Pick<
   Boat,
@@ -34,9 +35,8 @@ function isMatch(
   const { boatTypes, lengthMinM, lengthMaxM, budgetMax } = contact.habits;
   return (
     boat.status === 'available' &&
-    (lengthMinM === null || (boat.lengthM !== null && boat.lengthM >= lengthMinM)) &&
-    (lengthMaxM === null || (boat.lengthM !== null && boat.lengthM <= lengthMaxM)) &&
-    (budgetMax === null || (boat.priceEur !== null && boat.priceEur <= budgetMax)) &&
+    isWithinBounds(boat.lengthM, lengthMinM, lengthMaxM) &&
+    isWithinBounds(boat.priceEur, null, budgetMax) &&
     (boatTypes.length === 0 || (boat.type !== null && boatTypes.includes(boat.type))) &&
     boat.ownerContactId !== contact.id &&
     !ownership.has(getLinkId(contact.id, boat.id))

@@ -4,7 +4,9 @@ export function memoizeByIdentity<Key extends object, Value>(
 ): (key: Key) => Value {
   const valuesByKey = new WeakMap<Key, Value>();
   return key => {
-    const value = valuesByKey.get(key) ?? calculateValue(key);
+    const cachedValue = valuesByKey.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = calculateValue(key);
     valuesByKey.set(key, value);
     return value;
   };

@@ -1,20 +1,14 @@
 import anyAscii from 'any-ascii';
 import type { Contact } from './contact';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 const ACCENTED_LATIN_PATTERN = /[\u00C0-\u024F\u1E00-\u1EFF]+/g;
 
-const sortKeysByContact = new WeakMap<Contact, string>();
-
 /** Cyrillic is not transliterated, because its code points are already in alphabetical order. */
-function getSortKey(contact: Contact): string {
-  let key = sortKeysByContact.get(contact);
-  if (key === undefined) {
-    const name = contact.name.replace(ACCENTED_LATIN_PATTERN, anyAscii).toLowerCase();
-    key = `${name.replaceAll('ё', 'е')}\n${contact.id}`;
-    sortKeysByContact.set(contact, key);
-  }
-  return key;
-}
+const getSortKey = memoizeByIdentity((contact: Contact) => {
+  const name = contact.name.replace(ACCENTED_LATIN_PATTERN, anyAscii).toLowerCase();
+  return `${name.replaceAll('ё', 'е')}\n${contact.id}`;
+});
 
 /** Sorts by name. The default string sort is native; a comparator or collator is slow on Hermes. */
 export function sortContacts(contacts: readonly Contact[]): Contact[] {

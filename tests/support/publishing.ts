@@ -7,7 +7,7 @@ import { requirePortal } from '../../functions/src/publishing/channelDocuments';
 import { getListingReference } from '../../functions/src/publishing/listedBoats';
 import { connectPortal } from '../../functions/src/publishing/managePortals';
 import { publishBoat } from '../../functions/src/publishing/publishBoat';
-import { addUpdatedAt, parseDocument } from '../../functions/src/shared/records';
+import { addUpdatedAt, fetchDocument } from '../../functions/src/shared/records';
 import { createApiKey } from '../../functions/src/website/apiKeys';
 import { boatSchema, type Boat } from '../../src/domain/boat';
 import { getWebsiteChannel, type Portal, type PortalInput } from '../../src/domain/channel';
@@ -49,9 +49,9 @@ export async function createPortal(
   return requirePortal(admin.workgroupId, channelId);
 }
 
-export async function fetchListing(boat: Boat, channelId: string): Promise<Listing | null> {
+export function fetchListing(boat: Boat, channelId: string): Promise<Listing | null> {
   const reference = getListingReference(channelId, getExternalId(boat.workgroupId, boat.id));
-  return parseDocument(listingSchema, await reference.get());
+  return fetchDocument(listingSchema, reference);
 }
 
 /** Publishes `boat`, by default on the website, and returns its listing once it has left the queue. */

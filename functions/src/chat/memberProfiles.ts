@@ -4,7 +4,7 @@ import type { ChatUser } from '../../../src/domain/chatContracts';
 import type { MemberProfile } from '../../../src/domain/conversation';
 import { userSchema, type User } from '../../../src/domain/user';
 import { consumeRateLimit } from '../shared/consumeRateLimit';
-import { fetchDocuments, findRecord, parseDocument } from '../shared/records';
+import { fetchDocument, fetchDocuments, findRecord } from '../shared/records';
 import { queryConversations } from './queryConversations';
 
 const LOOKUP_RATE_LIMIT = { maxCount: 30, windowMs: 10 * 60_000 };
@@ -15,7 +15,7 @@ async function fetchCompanyName({ workgroupId }: User): Promise<string> {
 
 /** Throws `not-found` unless `userId` is an active user. */
 export async function fetchProfile(userId: string): Promise<MemberProfile> {
-  const user = parseDocument(userSchema, await getFirestore().doc(`users/${userId}`).get());
+  const user = await fetchDocument(userSchema, getFirestore().doc(`users/${userId}`));
   if (!user?.active) throw new HttpsError('not-found', `user ${userId} is missing or inactive`);
   return { name: user.name, company: await fetchCompanyName(user), workgroupId: user.workgroupId };
 }
@@ -41,7 +41,7 @@ export async function refreshProfileName(userId: string): Promise<void> {
   const firestore = getFirestore();
   const conversations = await queryConversations(userId).get();
   await firestore.runTransaction(async transaction => {
-    const user = parseDocument(userSchema, await transaction.get(firestore.doc(`users/${userId}`)));
+    const user = await fetchDocument(userSchema, firestore.doc(`users/${userId}`), transaction);
     if (!user) return;
     for (const { ref } of conversations.docs) {
       transaction.update(ref, new FieldPath('profilesByUserId', userId, 'name'), user.name);

@@ -5,9 +5,9 @@ import {
 } from '../../../src/domain/conversation';
 import type { Locale } from '../../../src/domain/locale';
 import type { PushContent } from '../../../src/domain/push';
-import { chat } from '../../../src/i18n/catalogs/chat';
 import type { PushSender } from '../push/PushSender';
 import { sendPushToUser } from '../push/sendPushToUser';
+import { getLanguage } from '../shared/getLanguage';
 
 /** Pushes a message to every member except its sender. */
 export async function notifyMembers(
@@ -19,7 +19,8 @@ export async function notifyMembers(
   const data = { conversationId: conversation.id };
 
   function createContent(locale: Locale): PushContent {
-    const body = text || (attachmentType ? chat[`attachment.${attachmentType}`][locale] : '');
+    const { t } = getLanguage(locale);
+    const body = text || (attachmentType ? t(`chat.attachment.${attachmentType}`) : '');
     return conversation.kind === 'group'
       ? { title: conversation.name, body: `${senderName}: ${body}`, data }
       : { title: senderName, body, data };

@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { MAX_GROUP_SIZE, type GroupChange } from '../../../src/domain/chatContracts';
 import { conversationSchema, type Conversation } from '../../../src/domain/conversation';
 import type { User } from '../../../src/domain/user';
-import { parseDocument } from '../shared/records';
+import { fetchDocument } from '../shared/records';
 import { fetchProfile } from './memberProfiles';
 
 async function addMember(group: Conversation, userId: string): Promise<Partial<Conversation>> {
@@ -36,7 +36,7 @@ export async function updateGroup(
 ): Promise<null> {
   const reference = getFirestore().doc(`conversations/${conversationId}`);
   await getFirestore().runTransaction(async transaction => {
-    const group = parseDocument(conversationSchema, await transaction.get(reference));
+    const group = await fetchDocument(conversationSchema, reference, transaction);
     if (!group || !canApplyChange(group, caller.id, change)) {
       throw new HttpsError(
         'permission-denied',

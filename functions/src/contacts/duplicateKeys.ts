@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { contactSchema } from '../../../src/domain/contact';
 import { getDuplicateKeys, type ContactIdentity } from '../../../src/domain/duplicates';
-import { findRecord, parseDocument } from '../shared/records';
+import { fetchDocument, findRecord } from '../shared/records';
 
 // The keys are not stored in `matches`, so that editing a name, phone or email touches no match.
 
@@ -27,10 +27,7 @@ export function refreshDuplicateKeys(contactId: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
     // This lock serializes concurrent refreshes, so the last one reads the latest contact.
     const { ref: reference } = await transaction.get(getDuplicateKeysReference(contactId));
-    const contact = parseDocument(
-      contactSchema,
-      await firestore.doc(`contacts/${contactId}`).get(),
-    );
+    const contact = await fetchDocument(contactSchema, firestore.doc(`contacts/${contactId}`));
     if (!contact) return void transaction.delete(reference);
     const country = await fetchWorkgroupCountry(contact.workgroupId);
     transaction.set(reference, buildDuplicateKeysDocument(contact, country));

@@ -6,6 +6,7 @@ import {
   type ContactIdentity,
 } from '../../../src/domain/duplicates';
 import { fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { fetchWorkgroupCountry } from './duplicateKeys';
 
 /** Firestore's limit for `array-contains-any`. */
@@ -15,8 +16,7 @@ const RECENT_CONTACT_COUNT = 25;
 
 async function findIndexedIds(transaction: Transaction, workgroupId: string, keys: string[]) {
   const contactIds: string[] = [];
-  for (let startIndex = 0; startIndex < keys.length; startIndex += KEYS_PER_QUERY) {
-    const queryKeys = keys.slice(startIndex, startIndex + KEYS_PER_QUERY);
+  for (const queryKeys of splitIntoChunks(keys, KEYS_PER_QUERY)) {
     const snapshot = await transaction.get(
       queryWorkgroup('duplicateKeys', workgroupId).where('keys', 'array-contains-any', queryKeys),
     );

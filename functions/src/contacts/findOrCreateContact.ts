@@ -24,7 +24,7 @@ interface Lead extends Pick<Contact, 'workgroupId' | 'ownerUserId' | 'leadSource
 export async function findOrCreateContact(
   transaction: Transaction,
   { workgroupId, ownerUserId, leadSource, input, marketingConsentAt }: Lead,
-): Promise<{ contact: Contact; isCreated: boolean }> {
+): Promise<Contact> {
   const country = await fetchWorkgroupCountry(workgroupId);
   const existingContact = await findDuplicateContact(transaction, workgroupId, input);
   const consentTime = existingContact?.marketingConsentAt ?? marketingConsentAt;
@@ -45,5 +45,5 @@ export async function findOrCreateContact(
       buildDuplicateKeysDocument(contact, country),
     );
   }
-  return { contact, isCreated: !existingContact };
+  return contact;
 }

@@ -8,7 +8,7 @@ import {
   type SpecProposal,
 } from '../../../src/domain/encyclopaedia';
 import { createQueryKeyLists } from '../../../src/domain/modelSearch';
-import { fetchDocuments, findRecord, parseDocument } from '../shared/records';
+import { fetchDocument, fetchDocuments, findRecord } from '../shared/records';
 import { queryBySearchKeys } from './searchKeys';
 
 const storedEntrySchema = encyclopaediaEntryInputSchema.extend({ id: z.string() });
@@ -29,7 +29,7 @@ async function searchEntries(keyLists: string[][]): Promise<SpecProposal[]> {
 
 /** The index can lag, so the boat itself decides whether it is still shared. */
 async function fetchMarketplaceProposal(boatId: string, callerWorkgroupId: string) {
-  const boat = parseDocument(boatSchema, await getFirestore().doc(`boats/${boatId}`).get());
+  const boat = await fetchDocument(boatSchema, getFirestore().doc(`boats/${boatId}`));
   if (!boat || !isOnMarketplace(boat) || boat.workgroupId === callerWorkgroupId) return null;
   const workgroup = await findRecord('workgroups', boat.workgroupId, boat.workgroupId);
   return workgroup?.active ? createBoatProposal(boat, 'marketplace', workgroup.name) : null;

@@ -5,6 +5,7 @@ import {
   type EncyclopaediaEntryInput,
 } from '../../../src/domain/encyclopaedia';
 import { splitModelTokens } from '../../../src/domain/modelSearch';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { createSearchKeys } from './searchKeys';
 
 const BATCH_SIZE = 200;
@@ -15,9 +16,9 @@ export async function storeEncyclopaediaEntries(
 ): Promise<void> {
   const firestore = getFirestore();
   const entries = encyclopaediaEntryInputSchema.array().parse(inputs);
-  for (let startIndex = 0; startIndex < entries.length; startIndex += BATCH_SIZE) {
+  for (const batchEntries of splitIntoChunks(entries, BATCH_SIZE)) {
     const batch = firestore.batch();
-    for (const entry of entries.slice(startIndex, startIndex + BATCH_SIZE)) {
+    for (const entry of batchEntries) {
       const title = getBoatTitle(entry);
       // Results are in id order, in which Lagoon 42 precedes Lagoon 420.
       const id = `${splitModelTokens(title).join('-')}--${entry.yearFrom ?? 0}`;

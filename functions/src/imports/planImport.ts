@@ -9,7 +9,7 @@ import {
 } from '../../../src/domain/importContracts';
 import type { ColumnMapping, RecordType } from '../../../src/domain/importFields';
 import type { User } from '../../../src/domain/user';
-import { createI18n } from '../../../src/i18n/createI18n';
+import { getLanguage } from '../shared/getLanguage';
 import { hashValues } from '../shared/tokens';
 import type { CsvRow } from './csv';
 import { proposeMapping } from './headers/proposeMapping';
@@ -117,7 +117,7 @@ export function planImport(
   const columnMapping = options.columnMapping ?? proposeMapping(table, recordType, importer.role);
   const context: RowContext = {
     locale: importer.locale,
-    originalPriceLabel: createI18n(importer.locale).t('imports.originalPrice'),
+    originalPriceLabel: getLanguage(importer.locale).t('imports.originalPrice'),
     boatStatus: options.boatStatus ?? 'draft',
     findCountryCode: createCountryFinder(),
     prices: new PriceConverter(options.exchangeRates ?? {}),

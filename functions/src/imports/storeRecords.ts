@@ -1,5 +1,7 @@
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import type { ImportedRecord } from '../../../src/domain/importContracts';
+import { hasGrpcStatus } from '../shared/hasGrpcStatus';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { buildDocuments, type DocumentContext } from './buildDocuments';
 
 export const RECORDS_PER_BATCH = 150;
@@ -8,15 +10,6 @@ export const CONCURRENT_BATCH_COUNT = 4;
 interface NewRecord {
   id: string;
   record: ImportedRecord;
-}
-
-function isAlreadyExistsError(error: unknown): boolean {
-  return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    error.code === GrpcStatus.ALREADY_EXISTS
-  );
 }
 
 /** Commits records atomically with their derived documents, and returns the ids that it created. */
@@ -33,7 +26,7 @@ async function commitRecords(records: NewRecord[], context: DocumentContext): Pr
     await batch.commit();
     return records.map(({ id }) => id);
   } catch (error) {
-    if (!isAlreadyExistsError(error)) throw error;
+    if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
     // A concurrent import of the same rows has stored some of them.
     const documents = await firestore.getAll(...references);
     const missingRecords = records.filter((_, index) => !documents[index]?.exists);
@@ -49,14 +42,12 @@ export async function storeRecords(
   reportProgress: (storedCount: number) => Promise<unknown>,
 ): Promise<Set<string>> {
   const createdIds = new Set<string>();
-  const remainingRecords = [...records];
-  while (remainingRecords.length > 0) {
-    const storedCount = records.length - remainingRecords.length;
-    const commits = Array.from({ length: CONCURRENT_BATCH_COUNT }, () =>
-      remainingRecords.splice(0, RECORDS_PER_BATCH),
-    )
-      .filter(batchRecords => batchRecords.length > 0)
-      .map(batchRecords => commitRecords(batchRecords, context));
+  const roundSize = RECORDS_PER_BATCH * CONCURRENT_BATCH_COUNT;
+  for (const [roundIndex, roundRecords] of splitIntoChunks(records, roundSize).entries()) {
+    const storedCount = roundIndex * roundSize;
+    const commits = splitIntoChunks(roundRecords, RECORDS_PER_BATCH).map(batchRecords =>
+      commitRecords(batchRecords, context),
+    );
     const [idLists] = await Promise.all([Promise.all(commits), reportProgress(storedCount)]);
     idLists.flat().forEach(id => createdIds.add(id));
   }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ImportIssue, ImportResult } from '../../../src/domain/importContracts';
 import type { Locale } from '../../../src/domain/locale';
-import { createI18n } from '../../../src/i18n/createI18n';
+import { getLanguage } from '../shared/getLanguage';
 import { formatCsv } from './csv';
 import { countRows, type PlanEntry } from './planImport';
 import type { Table } from './readTable';
@@ -18,7 +18,7 @@ function formatFailedRows(
   entries: PlanEntry[],
   locale: Locale,
 ): string | null {
-  const { t } = createI18n(locale);
+  const { t } = getLanguage(locale);
   const failedRows = entries
     .filter(entry => entry.outcome === 'error')
     .flatMap(({ rows, issues }) => {

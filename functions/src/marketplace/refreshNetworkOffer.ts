@@ -2,7 +2,7 @@ import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { boatSchema, isOnMarketplace } from '../../../src/domain/boat';
 import { createOfferedBoat, networkOfferSchema } from '../../../src/domain/networkOffer';
-import { addUpdatedAt, parseDocument } from '../shared/records';
+import { addUpdatedAt, fetchDocument, parseDocument } from '../shared/records';
 
 /** Copies the boat's current state into the offer, or deletes an offer that has no shared boat. */
 export function refreshNetworkOffer(reference: DocumentReference): Promise<void> {
@@ -11,9 +11,10 @@ export function refreshNetworkOffer(reference: DocumentReference): Promise<void>
     const offer = parseDocument(networkOfferSchema.omit({ boat: true }), document);
     if (!offer) return;
 
-    const boat = parseDocument(
+    const boat = await fetchDocument(
       boatSchema,
-      await transaction.get(getFirestore().doc(`boats/${offer.boatId}`)),
+      getFirestore().doc(`boats/${offer.boatId}`),
+      transaction,
     );
     if (!boat || !isOnMarketplace(boat) || boat.workgroupId === offer.workgroupId) {
       transaction.delete(reference);

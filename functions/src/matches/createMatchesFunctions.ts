@@ -1,36 +1,31 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
-import type { z } from 'zod';
 import { boatSchema } from '../../../src/domain/boat';
 import { getCallSuggestionsContract } from '../../../src/domain/callSuggestions';
 import { contactSchema } from '../../../src/domain/contact';
 import { contactBoatLinkSchema } from '../../../src/domain/contactBoatLink';
 import { createCallable } from '../shared/createCallable';
-import { parseDocument } from '../shared/records';
+import { createWriteTrigger } from '../shared/createWriteTrigger';
 import { getCallSuggestions } from './getCallSuggestions';
 import { handleBoatWrite, handleContactWrite, handleLinkWrite } from './handleWrites';
 
-function createWriteTrigger<Fields>(
-  document: string,
-  schema: z.ZodType<Fields>,
-  handleWrite: (before: Fields | null, after: Fields | null) => Promise<void>,
-) {
-  return onDocumentWritten({ document, retry: true, timeoutSeconds: 300 }, ({ data }) =>
-    handleWrite(parseDocument(schema, data?.before), parseDocument(schema, data?.after)),
-  );
-}
+/** One boat can change the matches of every contact. */
+const TRIGGER_OPTIONS = { timeoutSeconds: 300 };
 
 export function createMatchesFunctions() {
   return {
     matchContactOnWrite: createWriteTrigger(
-      'contacts/{contactId}',
+      { document: 'contacts/{contactId}', ...TRIGGER_OPTIONS },
       contactSchema,
-      handleContactWrite,
+      ({ before, after }) => handleContactWrite(before, after),
     ),
-    matchBoatOnWrite: createWriteTrigger('boats/{boatId}', boatSchema, handleBoatWrite),
+    matchBoatOnWrite: createWriteTrigger(
+      { document: 'boats/{boatId}', ...TRIGGER_OPTIONS },
+      boatSchema,
+      ({ before, after }) => handleBoatWrite(before, after),
+    ),
     matchLinkOnWrite: createWriteTrigger(
-      'contactBoatLinks/{linkId}',
+      { document: 'contactBoatLinks/{linkId}', ...TRIGGER_OPTIONS },
       contactBoatLinkSchema,
-      handleLinkWrite,
+      ({ before, after }) => handleLinkWrite(before, after),
     ),
     getCallSuggestions: createCallable(getCallSuggestionsContract, getCallSuggestions),
   };

@@ -2,7 +2,8 @@ import { getFirestore, type DocumentSnapshot, type Transaction } from 'firebase-
 import { isDeepStrictEqual } from 'node:util';
 import { contactSchema } from '../../../src/domain/contact';
 import { findMatchingBuyers, type MatchableBoat } from '../../../src/domain/matching';
-import { fetchDocuments, parseDocument, queryWorkgroup } from '../shared/records';
+import { fetchDocument, fetchDocuments, parseDocument, queryWorkgroup } from '../shared/records';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { fetchInventory, fetchPartialInventory } from './fetchInventory';
 import {
   buildMatchesDocument,
@@ -31,10 +32,7 @@ export function recomputeContactMatches(contactId: string): Promise<void> {
   const firestore = getFirestore();
   return firestore.runTransaction(async transaction => {
     const document = await transaction.get(getMatchesReference(contactId));
-    const contact = parseDocument(
-      contactSchema,
-      await firestore.doc(`contacts/${contactId}`).get(),
-    );
+    const contact = await fetchDocument(contactSchema, firestore.doc(`contacts/${contactId}`));
     if (!contact) return void transaction.delete(document.ref);
     const inventory = await fetchInventory(contact.workgroupId, contactId);
     const fields = buildMatchesDocument(contact, inventory, Date.now(), getMatchTimes(document));
@@ -94,9 +92,7 @@ async function recomputeInBatches(
   boatIds: readonly string[],
   matchedAt: number,
 ): Promise<void> {
-  const remainingIds = [...contactIds].sort();
-  while (remainingIds.length > 0) {
-    const batchIds = remainingIds.splice(0, CONTACTS_PER_TRANSACTION);
+  for (const batchIds of splitIntoChunks([...contactIds].sort(), CONTACTS_PER_TRANSACTION)) {
     await recomputePairs(workgroupId, batchIds, boatIds, matchedAt);
   }
 }

@@ -1,9 +1,8 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { boatSchema } from '../../../src/domain/boat';
 import { signMediaRemovalContract, signMediaUploadContract } from '../../../src/domain/media';
 import { createCallable } from '../shared/createCallable';
-import { parseDocument } from '../shared/records';
+import { createWriteTrigger } from '../shared/createWriteTrigger';
 import type { MediaBucket } from './MediaBucket';
 import { removeUnusedPhotos } from './removeUnusedPhotos';
 import { signMediaRemoval, signMediaUpload } from './signMediaRequests';
@@ -26,11 +25,10 @@ export function createMediaFunctions({ mediaBucket, mediaSecrets: secrets }: Med
       (caller, { url }) => signMediaRemoval(mediaBucket, caller, url),
       { secrets },
     ),
-    removeUnusedPhotos: onDocumentWritten(
-      { document: 'boats/{boatId}', retry: true, secrets },
-      async ({ data }) => {
-        const before = parseDocument(boatSchema, data?.before);
-        const after = parseDocument(boatSchema, data?.after);
+    removeUnusedPhotos: createWriteTrigger(
+      { document: 'boats/{boatId}', secrets },
+      boatSchema,
+      async ({ before, after }) => {
         if (before) await removeUnusedPhotos(mediaBucket, before, after);
       },
     ),

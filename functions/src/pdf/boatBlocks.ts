@@ -6,8 +6,9 @@ import {
   type BoatSpecField,
 } from '../../../src/i18n/boatFormatters';
 import { joinDetails } from '../../../src/i18n/joinDetails';
+import type { Language } from '../shared/getLanguage';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { createCaption, createHeading, createTitle, RULED_TABLE_LAYOUT } from './blocks';
-import type { PdfLanguage } from './getPdfLanguage';
 import type { PdfImage } from './loadImages';
 import { COLORS, CONTENT_WIDTH } from './theme';
 
@@ -35,11 +36,7 @@ interface Spec {
   value: string;
 }
 
-function listKnownSpecs(
-  boat: Boat,
-  fields: BoatSpecField[],
-  { t, formatters }: PdfLanguage,
-): Spec[] {
+function listKnownSpecs(boat: Boat, fields: BoatSpecField[], { t, formatters }: Language): Spec[] {
   return fields
     .map(field => ({
       label: t(`boats.field.${field}`),
@@ -49,7 +46,7 @@ function listKnownSpecs(
 }
 
 /** Empty when the boat has no description in the document's language. */
-export function getDescription(boat: Boat, { formatters }: PdfLanguage): string {
+export function getDescription(boat: Boat, { formatters }: Language): string {
   return (boat.description[formatters.locale] ?? '').replace(EMOJI_PATTERN, '').trim();
 }
 
@@ -64,7 +61,7 @@ export function createPhoto(
     : { image: dataUrl, cover: { width, height } };
 }
 
-export function createBoatTitle(boat: Boat, { t, formatters }: PdfLanguage): Content {
+export function createBoatTitle(boat: Boat, { t, formatters }: Language): Content {
   const heading = joinDetails(
     ['under_offer', 'sold'].includes(boat.status) && t(`boats.status.${boat.status}`),
     formatBoatLocation(boat.location, formatters.locale),
@@ -87,7 +84,7 @@ export function createBoatTitle(boat: Boat, { t, formatters }: PdfLanguage): Con
   };
 }
 
-export function createKeyFigures(boat: Boat, language: PdfLanguage): Content {
+export function createKeyFigures(boat: Boat, language: Language): Content {
   const cells = listKnownSpecs(boat, KEY_FIELDS, language).map(({ label, value }): TableCell => ({
     stack: [{ text: value, font: 'Display', fontSize: 19 }, createCaption(label)],
     alignment: 'center',
@@ -102,7 +99,7 @@ export function createKeyFigures(boat: Boat, language: PdfLanguage): Content {
   };
 }
 
-export function createDescription(text: string, { t }: PdfLanguage): Content {
+export function createDescription(text: string, { t }: Language): Content {
   if (text === '') return [];
   return [
     { ...createHeading(t('boats.field.description')), marginTop: SECTION_GAP },
@@ -125,10 +122,10 @@ function createBlankCell(): TableCell {
 /** Two specs a row. The heading is the table's header, so it is never alone at the end of a page. */
 function createSpecTable(heading: string, specs: Spec[]): Content {
   if (specs.length === 0) return [];
-  const rows = Array.from({ length: Math.ceil(specs.length / 2) }, (_, rowIndex) => [
-    ...createSpecCells(specs[2 * rowIndex]),
+  const rows = splitIntoChunks(specs, 2).map(([leftSpec, rightSpec]) => [
+    ...createSpecCells(leftSpec),
     createBlankCell(),
-    ...createSpecCells(specs[2 * rowIndex + 1]),
+    ...createSpecCells(rightSpec),
   ]);
   return {
     marginTop: SECTION_GAP,
@@ -143,14 +140,14 @@ function createSpecTable(heading: string, specs: Spec[]): Content {
   };
 }
 
-export function createSpecifications(boat: Boat, language: PdfLanguage): Content {
+export function createSpecifications(boat: Boat, language: Language): Content {
   return createSpecTable(
     language.t('boats.specifications'),
     listKnownSpecs(boat, DETAIL_FIELDS, language),
   );
 }
 
-export function createEquipment(boat: Boat, { t }: PdfLanguage, maxCount = Infinity): Content {
+export function createEquipment(boat: Boat, { t }: Language, maxCount = Infinity): Content {
   const specs = listFreeFormSpecs(boat).slice(0, maxCount);
   return createSpecTable(
     t('boats.field.specs'),

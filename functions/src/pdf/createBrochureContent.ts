@@ -1,5 +1,7 @@
 import type { Content } from 'pdfmake/interfaces';
 import type { Boat } from '../../../src/domain/boat';
+import type { Language } from '../shared/getLanguage';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import {
   createBoatTitle,
   createDescription,
@@ -9,7 +11,6 @@ import {
   createSpecifications,
   getDescription,
 } from './boatBlocks';
-import type { PdfLanguage } from './getPdfLanguage';
 import type { PdfImage } from './loadImages';
 import { CONTENT_WIDTH, PAGE_WIDTH, SIDE_MARGIN } from './theme';
 
@@ -40,22 +41,17 @@ function createPhotoRow(photos: PdfImage[]): Content {
   };
 }
 
-function createPhotoPages(photos: PdfImage[]): Content[] {
+function createPhotoPage(photos: PdfImage[]): Content {
   const remainingPhotos = [...photos];
-  const pages: Content[] = [];
-  while (remainingPhotos.length > 0) {
-    const pagePhotos = remainingPhotos.splice(0, PHOTOS_PER_PAGE);
-    const rowLengths = ROW_LENGTHS[pagePhotos.length] ?? [];
-    const rows = rowLengths.map(rowLength => createPhotoRow(pagePhotos.splice(0, rowLength)));
-    pages.push({ pageBreak: 'before', stack: rows });
-  }
-  return pages;
+  const rowLengths = ROW_LENGTHS[photos.length] ?? [];
+  const rows = rowLengths.map(rowLength => createPhotoRow(remainingPhotos.splice(0, rowLength)));
+  return { pageBreak: 'before', stack: rows };
 }
 
 export function createBrochureContent(
   boat: Boat,
   [cover, leadPhoto, ...otherPhotos]: PdfImage[],
-  language: PdfLanguage,
+  language: Language,
 ): Content[] {
   const summary = [createBoatTitle(boat, language), createKeyFigures(boat, language)];
   const details = [
@@ -72,6 +68,6 @@ export function createBrochureContent(
     },
     ...summary,
     details.length > 0 ? { pageBreak: 'before', stack: details } : [],
-    ...createPhotoPages(otherPhotos),
+    ...splitIntoChunks(otherPhotos, PHOTOS_PER_PAGE).map(createPhotoPage),
   ];
 }

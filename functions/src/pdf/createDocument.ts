@@ -4,8 +4,8 @@ import type { User } from '../../../src/domain/user';
 import type { Workgroup } from '../../../src/domain/workgroup';
 import { getCountryName } from '../../../src/i18n/countries';
 import { joinDetails } from '../../../src/i18n/joinDetails';
+import type { Language } from '../shared/getLanguage';
 import { createRule, truncateText } from './blocks';
-import type { PdfLanguage } from './getPdfLanguage';
 import type { PdfImage } from './loadImages';
 import type { PdfDocument } from './renderPdf';
 import { BOTTOM_MARGIN, COLORS, CONTENT_WIDTH, SIDE_MARGIN, TOP_MARGIN } from './theme';
@@ -34,7 +34,7 @@ function createBrand({ workgroup: { name }, logo }: Letterhead): Content {
   };
 }
 
-function createHeader(letterhead: Letterhead, { formatters }: PdfLanguage): Content {
+function createHeader(letterhead: Letterhead, { formatters }: Language): Content {
   const { name, address, postcode, town, country, phone, email } = letterhead.workgroup;
   const lines = [
     letterhead.logo ? name : '',
@@ -88,7 +88,7 @@ function createFooter({ broker, workgroup }: Letterhead, pageLabel: string): Con
 export function createDocument(
   title: string,
   letterhead: Letterhead,
-  language: PdfLanguage,
+  language: Language,
   content: Content[],
 ): PdfDocument {
   return {

@@ -4,16 +4,16 @@ import type { Content } from 'pdfmake/interfaces';
 import { boatSchema, getBoatTitle, isOnMarketplace, type Boat } from '../../../src/domain/boat';
 import type { BoatPdfRequest, GeneratedPdf } from '../../../src/domain/pdfContracts';
 import type { User } from '../../../src/domain/user';
-import { parseDocument, requireRecord } from '../shared/records';
+import { getLanguage } from '../shared/getLanguage';
+import { fetchDocument, requireRecord } from '../shared/records';
 import { createBrochureContent } from './createBrochureContent';
 import { createDocument, createFileName } from './createDocument';
-import { getPdfLanguage } from './getPdfLanguage';
 import { loadLogo, loadPhotos } from './loadImages';
 import { renderPdf } from './renderPdf';
 import { renderSpecSheet } from './renderSpecSheet';
 
 async function requireVisibleBoat(workgroupId: string, boatId: string): Promise<Boat> {
-  const boat = parseDocument(boatSchema, await getFirestore().doc(`boats/${boatId}`).get());
+  const boat = await fetchDocument(boatSchema, getFirestore().doc(`boats/${boatId}`));
   if (boat && (boat.workgroupId === workgroupId || isOnMarketplace(boat))) return boat;
   throw new HttpsError('not-found', `boats/${boatId} is not visible to workgroup ${workgroupId}`);
 }
@@ -34,7 +34,7 @@ export async function generateBoatPdf(
     loadLogo(mediaBaseUrl, workgroup),
   ]);
 
-  const language = getPdfLanguage(lang);
+  const language = getLanguage(lang);
   const title = `${getBoatTitle(boat)} ${language.t(`quotes.document.${documentType}`)}`;
   const letterhead = { workgroup, logo: logo.images[0], broker: caller };
   const renderContent = (content: Content[]) =>

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { MAX_PHOTO_COUNT, sortPhotos, type Boat } from '../../../src/domain/boat';
 import { isMediaUrl, MAX_MEDIA_SIZE_BYTES } from '../../../src/domain/media';
 import type { Workgroup } from '../../../src/domain/workgroup';
+import { splitIntoChunks } from '../shared/splitIntoChunks';
 import { downloadFile } from './downloadFile';
 
 const DOWNLOAD_LIMITS = { maxSizeBytes: MAX_MEDIA_SIZE_BYTES, timeoutMs: 10_000 };
@@ -43,10 +44,8 @@ async function loadImages(
   sizePx: number,
   isAllowed: (url: string) => boolean,
 ): Promise<LoadedImages> {
-  const pendingUrls = urls.filter(isAllowed);
   const images: PdfImage[] = [];
-  while (pendingUrls.length > 0) {
-    const batch = pendingUrls.splice(0, MAX_CONCURRENT_DOWNLOAD_COUNT);
+  for (const batch of splitIntoChunks(urls.filter(isAllowed), MAX_CONCURRENT_DOWNLOAD_COUNT)) {
     for (const result of await Promise.allSettled(batch.map(url => loadImage(url, sizePx)))) {
       if (result.status === 'fulfilled') images.push(result.value);
       else warn(`Loading an image failed: ${String(result.reason)}`);

@@ -1,5 +1,6 @@
 import type { Content } from 'pdfmake/interfaces';
 import type { Boat } from '../../../src/domain/boat';
+import type { Language } from '../shared/getLanguage';
 import { truncateText } from './blocks';
 import {
   createBoatTitle,
@@ -10,7 +11,6 @@ import {
   createSpecifications,
   getDescription,
 } from './boatBlocks';
-import type { PdfLanguage } from './getPdfLanguage';
 import type { PdfImage } from './loadImages';
 import type { renderPdf } from './renderPdf';
 import { CONTENT_WIDTH } from './theme';
@@ -27,7 +27,7 @@ const LAYOUTS = [
 export async function renderSpecSheet(
   boat: Boat,
   cover: PdfImage | undefined,
-  language: PdfLanguage,
+  language: Language,
   renderContent: (content: Content[]) => ReturnType<typeof renderPdf>,
 ) {
   for (const { photoHeight, descriptionLength, equipmentCount } of LAYOUTS) {

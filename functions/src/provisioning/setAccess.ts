@@ -2,8 +2,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { calculateAccess, userSchema } from '../../../src/domain/user';
 import {
   addUpdatedAt,
+  fetchDocument,
   fetchDocuments,
-  parseDocument,
   queryWorkgroup,
   requireRecord,
 } from '../shared/records';
@@ -12,7 +12,7 @@ import {
 export function setUserAccess(userId: string, isAllowed: boolean): Promise<string[]> {
   const reference = getFirestore().doc(`users/${userId}`);
   return getFirestore().runTransaction(async transaction => {
-    const user = parseDocument(userSchema, await transaction.get(reference));
+    const user = await fetchDocument(userSchema, reference, transaction);
     if (!user) throw new Error(`${reference.path} does not exist`);
     const access = calculateAccess(user, 'operator', isAllowed);
     transaction.update(reference, addUpdatedAt(access));

@@ -1,7 +1,7 @@
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { channelSchema, isPortal, type Portal } from '../../../src/domain/channel';
-import { parseDocument } from '../shared/records';
+import { fetchDocument } from '../shared/records';
 
 export function getChannelReference(channelId: string) {
   return getFirestore().doc(`channels/${channelId}`);
@@ -16,11 +16,7 @@ export async function findPortal(
   channelId: string,
   transaction?: Transaction,
 ): Promise<Portal | null> {
-  const reference = getChannelReference(channelId);
-  const channel = parseDocument(
-    channelSchema,
-    await (transaction?.get(reference) ?? reference.get()),
-  );
+  const channel = await fetchDocument(channelSchema, getChannelReference(channelId), transaction);
   return channel && isPortal(channel) ? channel : null;
 }
 

@@ -1,6 +1,4 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
-import type { z } from 'zod';
 import { boatSchema } from '../../../src/domain/boat';
 import {
   connectPortalContract,
@@ -19,15 +17,10 @@ import type { User } from '../../../src/domain/user';
 import { workgroupSchema } from '../../../src/domain/workgroup';
 import type { ChatAdapters } from '../chat/createChatFunctions';
 import { createCallable } from '../shared/createCallable';
-import { parseDocument } from '../shared/records';
+import { createWriteTrigger } from '../shared/createWriteTrigger';
 import { createWebsiteFunctions } from '../website/createWebsiteFunctions';
 import { requirePortal } from './channelDocuments';
-import {
-  deliverListing,
-  syncWorkgroupPortals,
-  updateBoatListings,
-  type WriteEvent,
-} from './handlePublishingWrites';
+import { deliverListing, syncWorkgroupPortals, updateBoatListings } from './handlePublishingWrites';
 import {
   connectPortal,
   disconnectPortal,
@@ -43,6 +36,7 @@ export type { PublishingAdapters } from './PublishingContext';
 
 /** For each function that may hold a whole feed in memory. */
 const FEED_OPTIONS = { memory: '512MiB' } as const;
+const TRIGGER_OPTIONS = { ...FEED_OPTIONS, timeoutSeconds: 540 };
 
 /** Runs `action` on a portal of the caller's workgroup. */
 async function runOnPortal(
@@ -55,22 +49,6 @@ async function runOnPortal(
 }
 
 export function createPublishingFunctions(context: PublishingContext & ChatAdapters) {
-  function createTrigger<Fields>(
-    document: string,
-    schema: z.ZodType<Fields>,
-    handleEvent: (context: PublishingContext, event: WriteEvent<Fields>) => Promise<void>,
-  ) {
-    return onDocumentWritten(
-      { document, retry: true, timeoutSeconds: 540, ...FEED_OPTIONS },
-      ({ id, data }) =>
-        handleEvent(context, {
-          id,
-          before: parseDocument(schema, data?.before),
-          after: parseDocument(schema, data?.after),
-        }),
-    );
-  }
-
   return {
     ...createWebsiteFunctions(context),
     publishBoat: createCallable(publishBoatContract, async (caller, request) => ({
@@ -107,12 +85,20 @@ export function createPublishingFunctions(context: PublishingContext & ChatAdapt
         .set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' })
         .send(body);
     }),
-    updateBoatListings: createTrigger('boats/{boatId}', boatSchema, updateBoatListings),
-    deliverListing: createTrigger('listings/{listingId}', listingSchema, deliverListing),
-    syncWorkgroupPortals: createTrigger(
-      'workgroups/{workgroupId}',
+    updateBoatListings: createWriteTrigger(
+      { document: 'boats/{boatId}', ...TRIGGER_OPTIONS },
+      boatSchema,
+      event => updateBoatListings(context, event),
+    ),
+    deliverListing: createWriteTrigger(
+      { document: 'listings/{listingId}', ...TRIGGER_OPTIONS },
+      listingSchema,
+      event => deliverListing(context, event),
+    ),
+    syncWorkgroupPortals: createWriteTrigger(
+      { document: 'workgroups/{workgroupId}', ...TRIGGER_OPTIONS },
       workgroupSchema,
-      syncWorkgroupPortals,
+      event => syncWorkgroupPortals(context, event),
     ),
   };
 }

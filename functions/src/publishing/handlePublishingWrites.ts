@@ -4,6 +4,7 @@ import type { Boat } from '../../../src/domain/boat';
 import { channelSchema, isPortal } from '../../../src/domain/channel';
 import type { Listing } from '../../../src/domain/listing';
 import type { Workgroup } from '../../../src/domain/workgroup';
+import type { WriteEvent } from '../shared/createWriteTrigger';
 import { fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
 import { canStayListed, createAdvert } from './advert';
 import { findPortal, getChannelReference } from './channelDocuments';
@@ -14,13 +15,6 @@ import { createQueuedFields } from './publishBoat';
 import type { PublishingContext } from './PublishingContext';
 import { ignoreStaleWrite, storeSyncResult } from './storeSyncResult';
 import { syncPortal } from './syncPortal';
-
-/** The two versions only decide whether there is work. Each handler then reads current state. */
-export interface WriteEvent<Fields> {
-  id: string;
-  before: Fields | null;
-  after: Fields | null;
-}
 
 /** Queues the listings of an edited boat, or deletes them when it can no longer be listed. */
 export async function updateBoatListings(

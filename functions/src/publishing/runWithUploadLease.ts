@@ -1,6 +1,6 @@
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { parseDocument } from '../shared/records';
+import { fetchDocument } from '../shared/records';
 
 /** Longer than one upload, including its reads and writes. */
 const LEASE_DURATION_MS = 120_000;
@@ -17,7 +17,7 @@ function createLease(runId: string): z.infer<typeof leaseSchema> {
 
 function acquireLease(reference: DocumentReference, runId: string): Promise<boolean> {
   return getFirestore().runTransaction(async transaction => {
-    const lease = parseDocument(leaseSchema, await transaction.get(reference));
+    const lease = await fetchDocument(leaseSchema, reference, transaction);
     if (!lease || lease.expiryTime <= Date.now()) {
       transaction.set(reference, createLease(runId));
       return true;
@@ -32,7 +32,7 @@ function acquireLease(reference: DocumentReference, runId: string): Promise<bool
 /** Renews the lease and returns true when a change arrived meanwhile. Otherwise releases it. */
 function renewIfPending(reference: DocumentReference, runId: string): Promise<boolean> {
   return getFirestore().runTransaction(async transaction => {
-    const lease = parseDocument(leaseSchema, await transaction.get(reference));
+    const lease = await fetchDocument(leaseSchema, reference, transaction);
     if (lease?.runId !== runId) return false;
     if (lease.hasPendingChange) transaction.set(reference, createLease(runId));
     else transaction.delete(reference);

@@ -1,16 +1,12 @@
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
-import { z } from 'zod';
+import { hasGrpcStatus } from '../shared/hasGrpcStatus';
 import type { ListedBoat } from './listedBoats';
 import type { SyncResult } from './portalFeed';
 
-const staleWriteErrorSchema = z.object({
-  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND]),
-});
-
 /** Rethrows `error` unless it says that the document changed or was deleted after it was read. */
 export function ignoreStaleWrite(error: unknown): void {
-  if (!staleWriteErrorSchema.safeParse(error).success) throw error;
+  if (!hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND)) throw error;
 }
 
 /** Skips a listing that changed after it was read, because that change has its own trigger. */

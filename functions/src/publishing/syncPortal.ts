@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { Portal, UploadError } from '../../../src/domain/channel';
-import { parseDocument } from '../shared/records';
+import { fetchDocument } from '../shared/records';
 import { findPortal, getChannelReference, getCredentialReference } from './channelDocuments';
 import { fetchFeedContent, renderPortalFeed, validateAdvert, type FeedContent } from './portalFeed';
 import type { PublishingContext } from './PublishingContext';
@@ -16,7 +16,7 @@ async function uploadContent(
   { office, boats }: FeedContent,
 ): Promise<UploadError | null> {
   const xml = renderPortalFeed(portal.format, office, boats);
-  const target = parseDocument(uploadTargetSchema, await getCredentialReference(portal.id).get());
+  const target = await fetchDocument(uploadTargetSchema, getCredentialReference(portal.id));
   const isFirstUpload = portal.lastUploadedAt === null && portal.uploadError === null;
   const isEmpty = boats.every(({ advert }) => validateAdvert(portal.format, office, advert).error);
   // An empty first feed would only delete the adverts that the portal has from another source.

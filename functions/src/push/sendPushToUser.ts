@@ -3,7 +3,7 @@ import { warn } from 'firebase-functions/logger';
 import type { Locale } from '../../../src/domain/locale';
 import type { PushContent } from '../../../src/domain/push';
 import { userSchema } from '../../../src/domain/user';
-import { parseDocument } from '../shared/records';
+import { fetchDocument } from '../shared/records';
 import type { PushSender } from './PushSender';
 import { removePushTokens } from './pushTokens';
 
@@ -16,7 +16,7 @@ export async function sendPushToUser(
   userId: string,
   createContent: (locale: Locale) => PushContent,
 ): Promise<void> {
-  const user = parseDocument(userSchema, await getFirestore().doc(`users/${userId}`).get());
+  const user = await fetchDocument(userSchema, getFirestore().doc(`users/${userId}`));
   if (!user?.active || !user.notificationsEnabled || user.pushTokens.length === 0) return;
   try {
     const { invalidTokens } = await pushSender.send(user.pushTokens, createContent(user.locale));

@@ -6,8 +6,8 @@ import { calculateQuoteTotals } from '../../../src/domain/quoteTotals';
 import { formatQuoteBreakdown, listQuoteLines } from '../../../src/i18n/quoteFormatters';
 import { createCaption, createTitle, RULED_TABLE_LAYOUT } from '../pdf/blocks';
 import type { Letterhead } from '../pdf/createDocument';
-import type { PdfLanguage } from '../pdf/getPdfLanguage';
 import { COLORS, CONTENT_WIDTH } from '../pdf/theme';
+import type { Language } from '../shared/getLanguage';
 
 const CODE_WIDTH = 90;
 const AMOUNT_WIDTH = 100;
@@ -29,7 +29,7 @@ function createAddressColumn(
   };
 }
 
-function createLineTable(quote: Quote, { t, formatters }: PdfLanguage): Content {
+function createLineTable(quote: Quote, { t, formatters }: Language): Content {
   const header: TableCell[] = [
     createCaption(t('quotes.lineLabel')),
     createCaption(quote.optionals.length > 0 ? t('quotes.code') : ''),
@@ -53,7 +53,7 @@ function createLineTable(quote: Quote, { t, formatters }: PdfLanguage): Content 
   };
 }
 
-function createTotals(quote: Quote, { t, formatters }: PdfLanguage): Content {
+function createTotals(quote: Quote, { t, formatters }: Language): Content {
   const total = formatters.formatExactPrice(calculateQuoteTotals(quote).totalEur);
   const breakdown = formatQuoteBreakdown(quote, t, formatters).map(
     ({ label, amount }): Content => ({
@@ -98,7 +98,7 @@ export function createQuoteContent(
   quote: Quote,
   client: Pick<Contact, 'name' | 'company'>,
   { broker, workgroup }: Letterhead,
-  language: PdfLanguage,
+  language: Language,
 ): Content[] {
   const { t, formatters } = language;
   return [

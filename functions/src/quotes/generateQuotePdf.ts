@@ -3,9 +3,9 @@ import { getModelTitle } from '../../../src/domain/priceList';
 import { getQuoteNumber } from '../../../src/domain/quote';
 import type { User } from '../../../src/domain/user';
 import { createDocument, createFileName } from '../pdf/createDocument';
-import { getPdfLanguage } from '../pdf/getPdfLanguage';
 import { loadLogo } from '../pdf/loadImages';
 import { renderPdf } from '../pdf/renderPdf';
+import { getLanguage } from '../shared/getLanguage';
 import { findRecord, requireRecord } from '../shared/records';
 import { createQuoteContent } from './createQuoteContent';
 
@@ -25,7 +25,7 @@ export async function generateQuotePdf(
     loadLogo(mediaBaseUrl, workgroup),
   ]);
 
-  const language = getPdfLanguage(quote.lang);
+  const language = getLanguage(quote.lang);
   const title = `${language.t('quotes.quote')} ${getQuoteNumber(quote)} ${getModelTitle(quote)}`;
   // A client must not be referred to a broker who has left.
   const letterhead = { workgroup, logo: logo.images[0], broker: owner?.active ? owner : caller };

@@ -6,11 +6,11 @@ import {
   type CallableContract,
 } from '../../../src/domain/callable';
 import { userSchema, type Role, type User } from '../../../src/domain/user';
-import { parseDocument } from './records';
+import { fetchDocument } from './records';
 
 async function authorizeCaller(userId: string | undefined, requiredRole: Role): Promise<User> {
   if (!userId) throw new HttpsError('unauthenticated', 'request.auth is missing');
-  const user = parseDocument(userSchema, await getFirestore().doc(`users/${userId}`).get());
+  const user = await fetchDocument(userSchema, getFirestore().doc(`users/${userId}`));
   if (!user?.active) throw new HttpsError('permission-denied', `user ${userId} is not active`);
   if (requiredRole === 'admin' && user.role !== 'admin') {
     throw new HttpsError('permission-denied', `role must be admin, received ${user.role}`);

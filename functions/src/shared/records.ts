@@ -1,6 +1,7 @@
 import {
   FieldValue,
   getFirestore,
+  type DocumentReference,
   type DocumentSnapshot,
   type Query,
   type Transaction,
@@ -24,6 +25,15 @@ export function parseDocument<Output>(
   const result = schema.safeParse({ ...document.data(), id: document.id });
   if (!result.success) warn(`${document.ref.path} does not match its schema`);
   return result.data ?? null;
+}
+
+/** Returns null for a missing or invalid document. */
+export async function fetchDocument<Output>(
+  schema: z.ZodType<Output>,
+  reference: DocumentReference,
+  transaction?: Transaction,
+): Promise<Output | null> {
+  return parseDocument(schema, await (transaction ? transaction.get(reference) : reference.get()));
 }
 
 export async function fetchDocuments<Output>(
@@ -55,8 +65,11 @@ export async function findRecord<Name extends Exclude<CollectionName, 'cards'>>(
 ): Promise<RecordOf<Name> | null> {
   if (!documentIdInput.safeParse(id).success) return null;
   const reference = getFirestore().doc(`${collection}/${id}`);
-  const document = await (transaction ? transaction.get(reference) : reference.get());
-  const record = parseDocument<WorkgroupRecord>(CACHED_SCHEMAS[collection], document);
+  const record = await fetchDocument<WorkgroupRecord>(
+    CACHED_SCHEMAS[collection],
+    reference,
+    transaction,
+  );
   return record?.workgroupId === workgroupId ? (record as RecordOf<Name>) : null;
 }
 

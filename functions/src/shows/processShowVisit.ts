@@ -3,7 +3,7 @@ import { EMPTY_CONTACT_INPUT, EMPTY_HABITS } from '../../../src/domain/contact';
 import { getNetworkOfferId } from '../../../src/domain/networkOffer';
 import { getVisitorIdentity, showVisitSchema, type ShowVisit } from '../../../src/domain/showVisit';
 import { findOrCreateContact } from '../contacts/findOrCreateContact';
-import { addUpdatedAt, findRecord, parseDocument } from '../shared/records';
+import { addUpdatedAt, fetchDocument, findRecord } from '../shared/records';
 
 /** Returns the visit's `boatId` if the workgroup lists or offers that boat. */
 async function verifyBoatId({ workgroupId, boatId }: ShowVisit): Promise<string | null> {
@@ -19,7 +19,7 @@ export function processShowVisit(visitId: string): Promise<void> {
   const firestore = getFirestore();
   const reference = firestore.doc(`showVisits/${visitId}`);
   return firestore.runTransaction(async transaction => {
-    const visit = parseDocument(showVisitSchema, await transaction.get(reference));
+    const visit = await fetchDocument(showVisitSchema, reference, transaction);
     if (!visit || visit.contactId) return;
 
     const { workgroupId, byUserId, boatTypes, marketingConsentAt } = visit;
@@ -27,7 +27,7 @@ export function processShowVisit(visitId: string): Promise<void> {
       findRecord('shows', workgroupId, visit.showId),
       verifyBoatId(visit),
     ]);
-    const { contact } = await findOrCreateContact(transaction, {
+    const contact = await findOrCreateContact(transaction, {
       workgroupId,
       marketingConsentAt,
       ownerUserId: byUserId,

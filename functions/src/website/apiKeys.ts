@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CreatedApiKey } from '../../../src/domain/apiKey';
 import type { PublishingAdapters } from '../publishing/PublishingContext';
 import { generateToken, hashValues } from '../shared/tokens';
-import { parseDocument, queryWorkgroup } from '../shared/records';
+import { fetchDocument, queryWorkgroup } from '../shared/records';
 
 const PREFIX_LENGTH = 10;
 
@@ -66,6 +66,6 @@ export async function revokeApiKey({ workgroupId, apiKeyId }: KeyOwner): Promise
   return null;
 }
 
-export async function findKeyOwner(key: string): Promise<KeyOwner | null> {
-  return parseDocument(keyOwnerSchema, await getHashReference(key).get());
+export function findKeyOwner(key: string): Promise<KeyOwner | null> {
+  return fetchDocument(keyOwnerSchema, getHashReference(key));
 }

@@ -6,9 +6,8 @@ import {
   formatBoatSpec,
   type BoatSpecField,
 } from '../../../src/i18n/boatFormatters';
-import { createI18n } from '../../../src/i18n/createI18n';
-import { getFormatters } from '../../../src/i18n/formatters';
 import type { Advert } from '../publishing/advert';
+import { getLanguage } from '../shared/getLanguage';
 
 const SPEC_FIELDS: BoatSpecField[] = [
   'year',
@@ -25,11 +24,8 @@ const SPEC_FIELDS: BoatSpecField[] = [
   'waterL',
 ];
 
-const i18n = createI18n('en');
-
 export function createPublicBoat(advert: Advert, locale: Locale): PublicBoat {
-  const t = i18n.getFixedT(locale);
-  const formatters = getFormatters(locale);
+  const { t, formatters } = getLanguage(locale);
   const formatSpec = (field: BoatSpecField) => formatBoatSpec(advert, field, t, formatters);
   // `descriptions` lists English first.
   const description =

@@ -1,6 +1,6 @@
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
-import { isWithinBounds } from '../../../src/domain/boatFilter';
 import { getWebsiteChannel } from '../../../src/domain/channel';
+import { isWithinBounds } from '../../../src/domain/isWithinBounds';
 import type { PublicBoatPage } from '../../../src/domain/publicBoat';
 import { splitSearchWords } from '../../../src/domain/searchText';
 import type { MediaBucket } from '../media/MediaBucket';

@@ -4,7 +4,6 @@ import { DAY_MS } from '../../../src/domain/calendarDate';
 import { EMPTY_CONTACT_INPUT, type Contact, type ContactInput } from '../../../src/domain/contact';
 import { getLinkId } from '../../../src/domain/contactBoatLink';
 import type { Listing } from '../../../src/domain/listing';
-import { createI18n } from '../../../src/i18n/createI18n';
 import { joinDetails } from '../../../src/i18n/joinDetails';
 import { findDuplicateContact } from '../contacts/findDuplicateContact';
 import { findOrCreateContact } from '../contacts/findOrCreateContact';
@@ -12,6 +11,7 @@ import { findResponsibleUser } from '../members/findResponsibleUser';
 import type { ListedBoat } from '../publishing/listedBoats';
 import type { PushSender } from '../push/PushSender';
 import { sendPushToUser } from '../push/sendPushToUser';
+import { getLanguage } from '../shared/getLanguage';
 import { addUpdatedAt } from '../shared/records';
 import { ApiError } from './ApiError';
 import type { Enquiry } from './requestSchemas';
@@ -57,7 +57,7 @@ async function writeLead(
   };
   // Read before findOrCreateContact writes. An existing link is kept, since its kind may be `owns`.
   const needsLink = listing && !(await isAlreadyLinked(transaction, input, listing));
-  const { contact } = await findOrCreateContact(transaction, {
+  const contact = await findOrCreateContact(transaction, {
     workgroupId,
     ownerUserId,
     leadSource: 'website',
@@ -99,7 +99,7 @@ export async function recordEnquiry(
   );
   if (!contact) return;
   await sendPushToUser(pushSender, contact.ownerUserId, locale => ({
-    title: createI18n(locale).t('publishing.newEnquiry'),
+    title: getLanguage(locale).t('publishing.newEnquiry'),
     body: joinDetails(contact.name, boat && getBoatTitle(boat.advert)),
     data: { contactId: contact.id },
   }));

@@ -1,6 +1,7 @@
 import {
   contactInputSchema,
   MAX_ADDRESS_COUNT,
+  MAX_TAG_COUNT,
   phoneInput,
   type Habits,
 } from '../../../../src/domain/contact';
@@ -11,7 +12,6 @@ import { splitEmails, splitList, splitPhones } from '../values/lists';
 import type { RowContext } from './RowContext';
 import type { Cell, RowReader } from './RowReader';
 
-const MAX_TAG_COUNT = 50;
 const GOOGLE_SYSTEM_LABEL_PATTERN = /^\* (my ?contacts|starred)$/i;
 /** A spreadsheet has rounded the number, as in `4,91512E+11`, so its last digits may be lost. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\+?\d([.,]\d+)?E\+?\d+$/i;

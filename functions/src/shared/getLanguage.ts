@@ -3,13 +3,13 @@ import type { Locale } from '../../../src/domain/locale';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { getFormatters, type Formatters } from '../../../src/i18n/formatters';
 
-export interface PdfLanguage {
+export interface Language {
   t: TFunction;
   formatters: Formatters;
 }
 
 const i18n = createI18n('en');
 
-export function getPdfLanguage(locale: Locale): PdfLanguage {
+export function getLanguage(locale: Locale): Language {
   return { t: i18n.getFixedT(locale), formatters: getFormatters(locale) };
 }
