@@ -1,4 +1,8 @@
-import { findUserByEmail } from '../../functions/src/chat/memberProfiles';
+import {
+  findUserByEmail,
+  refreshProfile,
+  refreshWorkgroupProfiles,
+} from '../../functions/src/chat/memberProfiles';
 import {
   createGroupContract,
   findUserByEmailContract,
@@ -8,7 +12,9 @@ import {
   type GroupChange,
 } from '../../src/domain/chatContracts';
 import type { CallableContract } from '../../src/domain/callable';
+import { getProfile } from '../../src/domain/conversation';
 import { registerPushTokenContract, unregisterPushTokenContract } from '../../src/domain/push';
+import { updateWorkgroupContract } from '../../src/domain/workgroup';
 import { createChat, fetchConversation } from '../support/chat';
 import { callAs } from '../support/devices';
 import { createAdmin, createMember, type TestUser } from '../support/factories';
@@ -148,16 +154,44 @@ describe('groups', () => {
       managerUserId: colleague.id,
     });
   });
+});
 
-  it('updates the profile of a renamed member', async () => {
+describe('member profiles', () => {
+  function waitForProfile(conversationId: string, user: TestUser, expectedFields: object) {
+    return waitUntil(async () =>
+      expect(getProfile(await fetchConversation(conversationId), user.id)).toMatchObject(
+        expectedFields,
+      ),
+    );
+  }
+
+  it('follows a renamed member', async () => {
     const { user, conversationId } = await createChat();
 
     await canUpdate(user, `users/${user.id}`, { name: 'Giulia Rossi' });
 
-    await waitUntil(async () =>
-      expect((await fetchConversation(conversationId)).profilesByUserId[user.id]?.name).toBe(
-        'Giulia Rossi',
-      ),
-    );
+    await waitForProfile(conversationId, user, { name: 'Giulia Rossi' });
+  });
+
+  it('follows a renamed company', async () => {
+    const { user, colleague, conversationId } = await createChat();
+
+    await callAs(user, updateWorkgroupContract, { name: 'Azur Marine' });
+
+    await waitForProfile(conversationId, colleague, { company: 'Azur Marine' });
+  });
+
+  it('keeps the latest names when earlier rename events arrive late', async () => {
+    const { user, conversationId } = await createChat();
+    await canUpdate(user, `users/${user.id}`, { name: 'Giulia Rossi' });
+    await callAs(user, updateWorkgroupContract, { name: 'Azur Marine' });
+
+    await refreshWorkgroupProfiles(user.workgroupId);
+    await refreshProfile(user.id);
+
+    expect(getProfile(await fetchConversation(conversationId), user.id)).toMatchObject({
+      name: 'Giulia Rossi',
+      company: 'Azur Marine',
+    });
   });
 });

@@ -11,7 +11,11 @@ import {
 
 const emails = ['marco@example.com'];
 
-function submitLead({ workgroupId }: TestUser, fields: Partial<ContactInput> = {}) {
+function submitLead(
+  { workgroupId }: TestUser,
+  fields: Partial<ContactInput> = {},
+  marketingConsentAt: number | null = null,
+) {
   const input = { ...EMPTY_CONTACT_INPUT, name: 'M. Rossi', emails, ...fields };
   return adminFirestore.runTransaction(transaction =>
     findOrCreateContact(transaction, {
@@ -19,6 +23,7 @@ function submitLead({ workgroupId }: TestUser, fields: Partial<ContactInput> = {
       ownerUserId: 'lead-owner',
       leadSource: 'website',
       input,
+      marketingConsentAt,
     }),
   );
 }
@@ -88,4 +93,11 @@ it('adds new details to an existing contact and overwrites none', async () => {
       habits: { boatTypes: ['sail'], budgetMax: 300_000, lengthMinM: 12, lengthMaxM: null },
     },
   ]);
+});
+
+it('keeps the earliest consent when a later lead arrives first', async () => {
+  const user = await createAdmin();
+  await submitLead(user, {}, 2_000);
+
+  expect(await submitLead(user, {}, 1_000)).toMatchObject({ marketingConsentAt: 1_000 });
 });

@@ -5,10 +5,12 @@ import { publishingContext } from '../../dev/functions/publishingAdapters';
 import { setWorkgroupAccess } from '../../functions/src/provisioning/setAccess';
 import {
   deliverListing,
+  syncWorkgroupPortals,
   updateBoatListings,
 } from '../../functions/src/publishing/handlePublishingWrites';
 import { runWithUploadLease } from '../../functions/src/publishing/runWithUploadLease';
 import { syncPortal } from '../../functions/src/publishing/syncPortal';
+import { requireRecord } from '../../functions/src/shared/records';
 import type { Boat } from '../../src/domain/boat';
 import { getWebsiteChannel, retryPortalContract, type Portal } from '../../src/domain/channel';
 import { publishBoatContract, withdrawBoatContract } from '../../src/domain/listing';
@@ -118,6 +120,19 @@ describe('edits', () => {
     );
   });
 
+  it('leaves a listing synced when the removal of a restored address arrives late', async () => {
+    const { admin, portal, boat, listing } = await createPortalListing('pull');
+    const workgroup = await requireRecord('workgroups', admin.workgroupId, admin.workgroupId);
+
+    await syncWorkgroupPortals(publishingContext, {
+      id: 'event',
+      before: workgroup,
+      after: { ...workgroup, address: '' },
+    });
+
+    expect(await fetchListing(boat, portal.id)).toEqual(listing);
+  });
+
   it('leaves a listing unchanged when an edit event is repeated', async () => {
     const { portal, boat, listing } = await createPortalListing('pull');
 
@@ -175,6 +190,39 @@ describe('withdrawal', () => {
 
     expect(await fetchListing(boat, portal.id)).toBeNull();
     expect(await fetchUploadedFeed(portal.id)).toContain('count="0"');
+  });
+
+  it('withdraws a boat that is available again when the event of its sale arrives', async () => {
+    const { portal, boat, listing } = await createPortalListing('pull');
+
+    await updateBoatListings(publishingContext, {
+      id: 'sale',
+      before: boat,
+      after: { ...boat, status: 'sold', updatedAt: listing.publishedAt + 1 },
+    });
+
+    expect(await fetchListing(boat, portal.id)).toBeNull();
+  });
+
+  it('keeps a listing that is newer than a repeated event of a sale', async () => {
+    const { portal, boat, listing } = await createPortalListing('pull');
+
+    await updateBoatListings(publishingContext, {
+      id: 'sale',
+      before: boat,
+      after: { ...boat, status: 'sold', updatedAt: listing.publishedAt - 1 },
+    });
+
+    expect(await fetchListing(boat, portal.id)).toEqual(listing);
+  });
+
+  it('keeps a republished boat in the feed when its earlier withdrawal arrives late', async () => {
+    const { portal, listing } = await createPortalListing('push');
+
+    await deliverListing(publishingContext, { id: 'withdrawal', before: listing, after: null });
+
+    await waitForPortal(portal, { uploadError: null, withdrawnBoatIds: [] });
+    expect(await fetchUploadedFeed(portal.id)).toContain('count="1"');
   });
 
   it('remembers a withdrawal that the portal missed until a retry delivers it', async () => {

@@ -1,6 +1,9 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { adminFirestore } from '../../dev/adminFirestore';
-import { refreshOffersOfBoat } from '../../functions/src/marketplace/refreshNetworkOffer';
+import {
+  refreshNetworkOffer,
+  refreshOffersOfBoat,
+} from '../../functions/src/marketplace/refreshNetworkOffer';
 import { addUpdatedAt } from '../../functions/src/shared/records';
 import { getMarketplaceListerContract } from '../../src/domain/marketplace';
 import { callAs } from '../support/devices';
@@ -106,6 +109,15 @@ describe('a network offer', () => {
     await refreshOffersOfBoat(boatReference.id);
 
     expect(await fetchServerRecords('networkOffers', broker)).toEqual([]);
+  });
+
+  it('is not written again when its event is repeated', async () => {
+    await offerSharedBoat();
+    const [offer] = await fetchServerRecords('networkOffers', broker);
+
+    await refreshNetworkOffer(adminFirestore.doc(`networkOffers/${String(offer?.id)}`));
+
+    expect(await fetchServerRecords('networkOffers', broker)).toEqual([offer]);
   });
 
   it('is deleted when it names a private boat', async () => {

@@ -142,6 +142,21 @@ describe('match triggers', () => {
     expect(await fetchServerDocument(`matches/${contact.id}`)).toEqual(matches);
   });
 
+  it('keeps a match when the creation of a deleted owns link arrives late', async () => {
+    const { user, contact, boat, matches } = await createMatch();
+
+    await handleLinkWrite(null, {
+      id: 'link',
+      workgroupId: user.workgroupId,
+      updatedAt: 1,
+      contactId: contact.id,
+      boatId: boat.id,
+      kind: 'owns',
+    });
+
+    expect(await fetchServerDocument(`matches/${contact.id}`)).toEqual(matches);
+  });
+
   it('writes no match when no match field changed', async () => {
     const { contact, boat } = await createImportedPair();
 

@@ -76,6 +76,22 @@ describe('message trigger', () => {
     });
   });
 
+  it('previews the later of two messages in one millisecond, in any delivery order', async () => {
+    const { colleague, conversationId } = await createChat();
+    const startTime = Date.now();
+    const messages = buildMessages(colleague, ['later', 'earlier']).map((message, index) => ({
+      ...message,
+      sentAt: startTime + 0.5 - index * 0.25,
+    }));
+
+    for (const message of messages) {
+      await writeMessages(conversationId, [message]);
+      await handleMessageWrite(createRecordingSender(), conversationId, message.id);
+    }
+
+    expect((await fetchConversation(conversationId)).lastMessage?.text).toBe('later');
+  });
+
   it('keeps later messages unread when an earlier one is marked as read', async () => {
     const { user, colleague, conversationId } = await createChat();
     await writeMessages(conversationId, buildMessages(colleague, ['first', 'second', 'third']));

@@ -12,13 +12,20 @@ import { assignPushToken, removePushTokens } from '../push/pushTokens';
 import { createCallable } from '../shared/createCallable';
 import { createGroup, openDirectConversation } from './createConversation';
 import { handleMessageWrite } from './handleMessageWrite';
-import { findUserByEmail, refreshProfileName } from './memberProfiles';
+import { findUserByEmail, refreshProfile, refreshWorkgroupProfiles } from './memberProfiles';
 import { hasIndexEntry } from './messageIndex';
 import { searchMessages } from './searchMessages';
 import { updateGroup } from './updateGroup';
 
 export interface ChatAdapters {
   pushSender: PushSender;
+}
+
+function createRenameTrigger(collection: string, handleRename: (id: string) => Promise<void>) {
+  return onDocumentUpdated({ document: `${collection}/{id}`, retry: true }, async ({ data }) => {
+    if (data && data.before.get('name') !== data.after.get('name'))
+      await handleRename(data.after.id);
+  });
 }
 
 export function createChatFunctions({ pushSender }: ChatAdapters) {
@@ -45,12 +52,7 @@ export function createChatFunctions({ pushSender }: ChatAdapters) {
         await handleMessageWrite(pushSender, conversationId, messageId);
       },
     ),
-    onUserRenamed: onDocumentUpdated(
-      { document: 'users/{userId}', retry: true },
-      async ({ data, params }) => {
-        if (data?.before.get('name') !== data?.after.get('name'))
-          await refreshProfileName(params.userId);
-      },
-    ),
+    onUserRenamed: createRenameTrigger('users', refreshProfile),
+    onWorkgroupRenamed: createRenameTrigger('workgroups', refreshWorkgroupProfiles),
   };
 }

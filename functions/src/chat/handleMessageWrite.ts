@@ -36,7 +36,8 @@ async function updateDerivedData(
     attachmentType: message.attachment?.type ?? null,
   };
   transaction.set(entry.reference, entry.fields);
-  if (!conversation.lastMessage || message.sentAt >= conversation.lastMessageAt) {
+  // Compared as Timestamps, because two messages can share a millisecond.
+  if (!conversation.lastMessage || sentAt >= conversationDocument.get('lastMessageAt')) {
     transaction.update(reference, { lastMessage: preview, lastMessageAt: sentAt });
   }
   return isNew ? { conversation, preview } : null;

@@ -1,23 +1,27 @@
-import { FieldPath, getFirestore } from 'firebase-admin/firestore';
+import { FieldPath, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import type { ChatUser } from '../../../src/domain/chatContracts';
 import type { MemberProfile } from '../../../src/domain/conversation';
 import { userSchema, type User } from '../../../src/domain/user';
 import { consumeRateLimit } from '../shared/consumeRateLimit';
-import { fetchDocument, fetchDocuments, findRecord } from '../shared/records';
+import { fetchDocument, fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
 import { queryConversations } from './queryConversations';
 
 const LOOKUP_RATE_LIMIT = { maxCount: 30, windowMs: 10 * 60_000 };
 
-async function fetchCompanyName({ workgroupId }: User): Promise<string> {
-  return (await findRecord('workgroups', workgroupId, workgroupId))?.name ?? '';
+async function createProfile(
+  { name, workgroupId }: User,
+  transaction?: Transaction,
+): Promise<MemberProfile> {
+  const workgroup = await findRecord('workgroups', workgroupId, workgroupId, transaction);
+  return { name, company: workgroup?.name ?? '', workgroupId };
 }
 
 /** Throws `not-found` unless `userId` is an active user. */
 export async function fetchProfile(userId: string): Promise<MemberProfile> {
   const user = await fetchDocument(userSchema, getFirestore().doc(`users/${userId}`));
   if (!user?.active) throw new HttpsError('not-found', `user ${userId} is missing or inactive`);
-  return { name: user.name, company: await fetchCompanyName(user), workgroupId: user.workgroupId };
+  return createProfile(user);
 }
 
 export async function findUserByEmail(
@@ -33,18 +37,25 @@ export async function findUserByEmail(
   );
   const user = users.find(({ active }) => active);
   if (!user) return { user: null };
-  return { user: { id: user.id, name: user.name, company: await fetchCompanyName(user) } };
+  const { name, company } = await createProfile(user);
+  return { user: { id: user.id, name, company } };
 }
 
-/** Copies the user's current name into each of their conversations. */
-export async function refreshProfileName(userId: string): Promise<void> {
+/** Copies the user's current name and company into each of their conversations. */
+export async function refreshProfile(userId: string): Promise<void> {
   const firestore = getFirestore();
   const conversations = await queryConversations(userId).get();
   await firestore.runTransaction(async transaction => {
     const user = await fetchDocument(userSchema, firestore.doc(`users/${userId}`), transaction);
     if (!user) return;
+    const profile = await createProfile(user, transaction);
     for (const { ref } of conversations.docs) {
-      transaction.update(ref, new FieldPath('profilesByUserId', userId, 'name'), user.name);
+      transaction.update(ref, new FieldPath('profilesByUserId', userId), profile);
     }
   });
+}
+
+export async function refreshWorkgroupProfiles(workgroupId: string): Promise<void> {
+  const users = await queryWorkgroup('users', workgroupId).select().get();
+  for (const { id } of users.docs) await refreshProfile(id);
 }

@@ -13,7 +13,7 @@ import { findDuplicateContact } from './findDuplicateContact';
 interface Lead extends Pick<Contact, 'workgroupId' | 'ownerUserId' | 'leadSource'> {
   /** Already validated with `contactInputSchema`. */
   input: ContactInput;
-  /** Epoch milliseconds. An earlier consent is kept. */
+  /** Epoch milliseconds. The earliest consent is kept, in whatever order leads arrive. */
   marketingConsentAt?: number | null;
 }
 
@@ -27,12 +27,15 @@ export async function findOrCreateContact(
 ): Promise<Contact> {
   const country = await fetchWorkgroupCountry(workgroupId);
   const existingContact = await findDuplicateContact(transaction, workgroupId, input);
-  const consentTime = existingContact?.marketingConsentAt ?? marketingConsentAt;
+  const consentTimes = [existingContact?.marketingConsentAt, marketingConsentAt].filter(
+    time => typeof time === 'number',
+  );
   const fields = {
     ...(existingContact
       ? mergeContactDetails(existingContact, input, country)
       : { ...input, workgroupId, ownerUserId, leadSource, createdAt: Timestamp.now() }),
-    marketingConsentAt: consentTime ? Timestamp.fromMillis(consentTime) : null,
+    marketingConsentAt:
+      consentTimes.length > 0 ? Timestamp.fromMillis(Math.min(...consentTimes)) : null,
   };
 
   const contacts = getFirestore().collection('contacts');

@@ -4,6 +4,7 @@ import { deleteMatching, replaceFieldValue } from '../shared/updateInBatches';
 import { createDeletionTrigger } from './createDeletionTrigger';
 import { handleBoardDeletion } from './handleBoardDeletion';
 
+/** Quotes are commercial records, so they keep their copy of the name, as cards keep their title. */
 async function removeContactReferences(workgroupId: string, contactId: string): Promise<void> {
   await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'contactId', contactId, null);
   await replaceFieldValue(queryWorkgroup('boats', workgroupId), 'ownerContactId', contactId, null);
@@ -16,9 +17,9 @@ async function removeContactReferences(workgroupId: string, contactId: string): 
 
 async function removeBoatReferences(workgroupId: string, boatId: string): Promise<void> {
   await replaceFieldValue(queryWorkgroup('cards', workgroupId), 'boatId', boatId, null);
-  await deleteMatching(
-    queryWorkgroup('contactBoatLinks', workgroupId).where('boatId', '==', boatId),
-  );
+  for (const collection of ['contactBoatLinks', 'boatInterest']) {
+    await deleteMatching(queryWorkgroup(collection, workgroupId).where('boatId', '==', boatId));
+  }
 }
 
 export function createDeletionFunctions() {

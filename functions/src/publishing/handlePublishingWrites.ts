@@ -2,6 +2,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Boat } from '../../../src/domain/boat';
 import { channelSchema, isPortal } from '../../../src/domain/channel';
+import { storedTimestamp } from '../../../src/domain/fields';
 import type { Listing } from '../../../src/domain/listing';
 import type { Workgroup } from '../../../src/domain/workgroup';
 import type { WriteEvent } from '../shared/createWriteTrigger';
@@ -22,11 +23,10 @@ export async function updateBoatListings(
   { before, after }: WriteEvent<Boat>,
 ): Promise<void> {
   if (!before) return;
-  if (
-    after &&
-    isDeepStrictEqual(createAdvert(before, mediaBucket), createAdvert(after, mediaBucket))
-  )
-    return;
+  const writtenAdvert = after && createAdvert(after, mediaBucket);
+  if (isDeepStrictEqual(createAdvert(before, mediaBucket), writtenAdvert)) return;
+  // A sale withdraws the earlier listings even if the boat is available again when its event arrives.
+  const withdrawalTime = writtenAdvert && !canStayListed(writtenAdvert) ? after.updatedAt : 0;
 
   await getFirestore().runTransaction(async transaction => {
     const listings = await transaction.get(
@@ -37,7 +37,8 @@ export async function updateBoatListings(
     const advert = boat && createAdvert(boat, mediaBucket);
     const queuedFields = advert && canStayListed(advert) ? createQueuedFields(advert) : null;
     for (const document of listings.docs) {
-      if (!queuedFields) transaction.delete(document.ref);
+      const publishedAt = storedTimestamp.parse(document.get('publishedAt'));
+      if (!queuedFields || publishedAt < withdrawalTime) transaction.delete(document.ref);
       else if (document.get('advertHash') !== queuedFields.advertHash)
         transaction.update(document.ref, queuedFields);
     }
