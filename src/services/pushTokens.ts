@@ -11,9 +11,12 @@ export interface PushRegistration {
   token: string | null;
 }
 
-export async function requestPushRegistration(pushService: PushService): Promise<PushRegistration> {
+export async function requestPushRegistration(
+  pushService: PushService,
+  userId: string,
+): Promise<PushRegistration> {
   try {
-    return { permission: 'granted', token: await pushService.register() };
+    return { permission: 'granted', token: await pushService.register(userId) };
   } catch (error) {
     const isDenied = getErrorCode(error) === 'permission-denied';
     return { permission: isDenied ? 'denied' : 'unavailable', token: null };
