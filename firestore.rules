@@ -254,7 +254,8 @@ service cloud.firestore {
         || (isWorkgroupRecord() && isCaller(resource.data.listerUserId));
     }
 
-    // Only the server writes a conversation. `messageIndex` has no rule, so no client reads it.
+    // Only the server writes a conversation. No rule admits a client to messageIndex or
+    // conversationLists.
     match /conversations/{conversationId} {
       allow read: if isActive() && request.auth.uid in resource.data.memberIds;
 

@@ -1,9 +1,11 @@
 import { updateDoc } from 'firebase/firestore/lite';
+import { recordFirestoreAccess } from '../../benchmarks/recordFirestoreAccess';
 import { adminFirestore } from '../../dev/adminFirestore';
 import { dequeuePushes } from '../../dev/fakes/pushRelay';
 import { writeMessages } from '../../dev/writeMessages';
 import { handleMessageWrite } from '../../functions/src/chat/handleMessageWrite';
 import { notifyMembers } from '../../functions/src/chat/notifyMembers';
+import { searchMessages } from '../../functions/src/chat/searchMessages';
 import { sendPushToUser } from '../../functions/src/push/sendPushToUser';
 import { searchMessagesContract, updateGroupContract } from '../../src/domain/chatContracts';
 import {
@@ -223,6 +225,46 @@ describe('searchMessages', () => {
     }
 
     expect(foundTexts).toEqual(texts.reverse());
+  });
+
+  it('reads 19 documents for a page across 65 conversations', async () => {
+    const { user, colleague } = await createChat();
+    for (const message of buildMessages(colleague, createNumberedTexts(64))) {
+      await writeMessages(await createGroup(user, colleague), [message], { isIndexed: true });
+    }
+
+    const { readPaths } = await recordFirestoreAccess(() =>
+      searchMessages(user, { query: 'update' }),
+    );
+
+    expect(readPaths).toHaveLength(19);
+  });
+
+  it("finds a message of a conversation that is missing from the user's list", async () => {
+    const { user, colleague, conversationId } = await createChat();
+    await writeHistory(conversationId, colleague, ['hull survey']);
+    await adminFirestore.doc(`conversationLists/${user.id}`).delete();
+    await createGroup(user, colleague);
+
+    expect(await searchTexts(user, 'survey')).toEqual(['hull survey']);
+  });
+
+  it('follows a member who is removed from one group and added to another', async () => {
+    const { user, colleague, conversationId } = await createChat();
+    const otherId = await createGroup(user, await createMember(user));
+    await writeHistory(conversationId, user, ['hull survey']);
+    await writeHistory(otherId, user, ['engine survey']);
+
+    await callAs(user, updateGroupContract, {
+      conversationId,
+      change: { type: 'removeMember', userId: colleague.id },
+    });
+    await callAs(user, updateGroupContract, {
+      conversationId: otherId,
+      change: { type: 'addMember', userId: colleague.id },
+    });
+
+    expect(await searchTexts(colleague, 'survey')).toEqual(['engine survey']);
   });
 
   it('finds an edited message by its new text only', async () => {

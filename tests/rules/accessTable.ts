@@ -36,6 +36,7 @@ export const ACCESS_TABLE: Record<string, CallerName[][]> = {
   listings:          [WORKGROUP,    WORKGROUP,    NOBODY,    NOBODY,    NOBODY],
   boatInterest:      [WORKGROUP,    WORKGROUP,    NOBODY,    NOBODY,    NOBODY],
   apiKeyHashes:      [NOBODY,       NOBODY,       NOBODY,    NOBODY,    NOBODY],
+  conversationLists: [NOBODY,       NOBODY,       NOBODY,    NOBODY,    NOBODY],
   duplicateKeys:     [NOBODY,       NOBODY,       NOBODY,    NOBODY,    NOBODY],
   encyclopaedia:     [NOBODY,       NOBODY,       NOBODY,    NOBODY,    NOBODY],
   messageIndex:      [NOBODY,       NOBODY,       NOBODY,    NOBODY,    NOBODY],

@@ -3,6 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 import type { Conversation } from '../../../src/domain/conversation';
 import type { User } from '../../../src/domain/user';
 import { hashValues } from '../shared/tokens';
+import { updateConversationList } from './conversationLists';
 import { fetchProfile } from './memberProfiles';
 
 function deriveConversationId(...keyParts: string[]): string {
@@ -31,6 +32,7 @@ export async function createConversation({
       profilesByUserId: Object.fromEntries(profileEntries),
       lastMessageAt: FieldValue.serverTimestamp(),
     });
+    for (const userId of memberIds) updateConversationList(transaction, userId, id, 'addMember');
   });
   return { conversationId: id };
 }

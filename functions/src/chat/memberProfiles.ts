@@ -5,7 +5,7 @@ import type { MemberProfile } from '../../../src/domain/conversation';
 import { userSchema, type User } from '../../../src/domain/user';
 import { consumeRateLimit } from '../shared/consumeRateLimit';
 import { fetchDocument, fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
-import { queryConversations } from './queryConversations';
+import { queryConversations } from './conversationLists';
 
 const LOOKUP_RATE_LIMIT = { maxCount: 30, windowMs: 10 * 60_000 };
 

@@ -4,6 +4,7 @@ import { MAX_GROUP_SIZE, type GroupChange } from '../../../src/domain/chatContra
 import { conversationSchema, type Conversation } from '../../../src/domain/conversation';
 import type { User } from '../../../src/domain/user';
 import { fetchDocument } from '../shared/records';
+import { updateConversationList } from './conversationLists';
 import { fetchProfile } from './memberProfiles';
 
 async function addMember(group: Conversation, userId: string): Promise<Partial<Conversation>> {
@@ -43,14 +44,15 @@ export async function updateGroup(
         `user ${caller.id} cannot apply ${change.type} to conversation ${conversationId}`,
       );
     }
-    switch (change.type) {
-      case 'rename':
-        return transaction.update(reference, { name: change.name });
-      case 'addMember':
-        return transaction.update(reference, await addMember(group, change.userId));
-      case 'removeMember':
-        return transaction.update(reference, removeMember(group, change.userId));
+    if (change.type === 'rename') {
+      transaction.update(reference, { name: change.name });
+      return;
     }
+    const { type, userId } = change;
+    const fields =
+      type === 'addMember' ? await addMember(group, userId) : removeMember(group, userId);
+    transaction.update(reference, fields);
+    updateConversationList(transaction, userId, conversationId, type);
   });
   return null;
 }
