@@ -69,6 +69,8 @@ const importedRecordSchema = z.discriminatedUnion('type', [
     type: z.literal('contacts'),
     input: contactInputSchema,
     notes: z.array(z.string()),
+    /** Epoch milliseconds. */
+    marketingConsentAt: z.number().nullable(),
     ownerUserId: z.string(),
   }),
   z.object({ type: z.literal('boats'), input: boatInputSchema, ownerUserId: z.string() }),

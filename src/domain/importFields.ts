@@ -22,6 +22,7 @@ const FIELDS_BY_RECORD_TYPE = {
     'budgetMax',
     'currency',
     'homePort',
+    'marketingConsentAt',
     'owner',
     'recordId',
   ],

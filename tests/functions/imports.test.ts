@@ -1,3 +1,4 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -132,6 +133,7 @@ describe('importRecords', () => {
         type: 'contacts' as const,
         input: { ...EMPTY_CONTACT_INPUT, name: 'Anna' },
         notes: [],
+        marketingConsentAt: null,
         ownerUserId: user.id,
       },
     }));
@@ -253,6 +255,18 @@ describe('exportRecords', () => {
 
     expect(csv.split('\r\n').slice(1)).toEqual([
       expect.stringMatching(/^"Marco Rossi".*"Wants three cabins"/),
+    ]);
+  });
+
+  it("carries the time of a contact's marketing consent into another workgroup", async () => {
+    const [user, recipient] = await Promise.all([createAdmin(), createAdmin()]);
+    await createContact(user, { marketingConsentAt: 1_789_723_815_250 });
+    const { csv } = await callAs(user, exportRecordsContract, { recordType: 'contacts' });
+
+    await importCsv(recipient, 'contacts', csv);
+
+    expect(await fetchServerRecords('contacts', recipient)).toMatchObject([
+      { marketingConsentAt: Timestamp.fromMillis(1_789_723_815_250) },
     ]);
   });
 

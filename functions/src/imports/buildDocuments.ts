@@ -1,4 +1,9 @@
-import { FieldValue, getFirestore, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  getFirestore,
+  Timestamp,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
 import type { ImportedRecord } from '../../../src/domain/importContracts';
 import { buildDuplicateKeysDocument, getDuplicateKeysReference } from '../contacts/duplicateKeys';
 import {
@@ -44,9 +49,11 @@ export function buildDocuments(
     ];
   }
 
+  const consentTime = record.marketingConsentAt;
+  const marketingConsentAt = consentTime === null ? null : Timestamp.fromMillis(consentTime);
   const contact = { ...record.input, id, workgroupId, ownerUserId, lastContactAt: null };
   return [
-    { reference, fields: { ...fields, ownerUserId, leadSource: 'import' } },
+    { reference, fields: { ...fields, ownerUserId, marketingConsentAt, leadSource: 'import' } },
     {
       reference: getMatchesReference(id),
       fields: buildMatchesDocument(contact, inventory, IMPORTED_MATCH_TIME),

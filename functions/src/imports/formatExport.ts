@@ -57,6 +57,8 @@ export function formatContacts(
       'Length to (m)': contact => contact.habits.lengthMaxM,
       'Budget (EUR)': contact => contact.habits.budgetMax,
       'Home port': contact => contact.habits.homePort,
+      'Marketing consent': ({ marketingConsentAt }) =>
+        marketingConsentAt && new Date(marketingConsentAt).toISOString(),
       Notes: contact => notesByContactId.get(contact.id)?.join('\n\n'),
       'Managed by': contact => emailsByUserId.get(contact.ownerUserId),
       'Keelson ID': contact => contact.id,

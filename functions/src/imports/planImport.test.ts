@@ -35,6 +35,18 @@ describe('contacts', () => {
     });
   });
 
+  it.each([
+    ['2026-09-18T11:30:00+02:00', Date.parse('2026-09-18T09:30:00Z')],
+    ['2026-09-18 09:30:00.000Z', Date.parse('2026-09-18T09:30:00Z')],
+    ['2026-09-18T11:30:00+0200', Date.parse('2026-09-18T09:30:00Z')],
+    ['18/09/2026', Date.parse('2026-09-18T12:00:00Z')],
+    ['01/02/2026', null],
+  ])('reads the marketing consent %s as %p', (value, marketingConsentAt) => {
+    expect(planCsv('contacts', `Name,Marketing consent\nAnna,${value}`).records).toMatchObject([
+      { marketingConsentAt },
+    ]);
+  });
+
   it('splits a note that is too long for one activity', () => {
     expect(planCsv('contacts', `Name,Notes\nAnna,${'a'.repeat(10_000)}end`).records).toMatchObject([
       { notes: ['a'.repeat(10_000), 'end'] },

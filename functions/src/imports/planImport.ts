@@ -22,6 +22,7 @@ import { readPriceLists } from './rows/readPriceLists';
 import {
   createCountryFinder,
   createOwnerReader,
+  findFileDateOrder,
   type Member,
   type RowContext,
 } from './rows/RowContext';
@@ -60,7 +61,7 @@ function readRecords(
   recordType: RecordType,
   context: RowContext,
 ): ParsedRecord[] {
-  if (recordType === 'priceLists') return readPriceLists(readers, context.prices);
+  if (recordType === 'priceLists') return readPriceLists(readers, context);
   const readRecord = recordType === 'contacts' ? readContact : readBoat;
   return readers.map(reader => ({ readers: [reader], record: readRecord(reader, context) }));
 }
@@ -115,10 +116,13 @@ export function planImport(
 ): ImportPlan {
   const { recordType } = options;
   const columnMapping = options.columnMapping ?? proposeMapping(table, recordType, importer.role);
+  const allReaders = createRowReaders(table, columnMapping);
+  const dataReaders = allReaders.filter(reader => !isLayoutRow(table, reader.row));
   const context: RowContext = {
     locale: importer.locale,
     originalPriceLabel: getLanguage(importer.locale).t('imports.originalPrice'),
     boatStatus: options.boatStatus ?? 'draft',
+    dateOrder: findFileDateOrder(dataReaders),
     findCountryCode: createCountryFinder(),
     prices: new PriceConverter(options.exchangeRates ?? {}),
     readOwnerId: createOwnerReader(state.activeMembers, options.ownerUserId ?? importer.id),
@@ -142,8 +146,6 @@ export function planImport(
     };
   }
 
-  const allReaders = createRowReaders(table, columnMapping);
-  const dataReaders = allReaders.filter(reader => !isLayoutRow(table, reader.row));
   const entries = [
     ...readRecords(dataReaders, recordType, context).map(planEntry),
     ...allReaders.filter(reader => isLayoutRow(table, reader.row)).map(skipLayoutRow),

@@ -151,6 +151,7 @@ describe('proposed mapping', () => {
     ['Email Domain', 'example.com'],
     ['Last phone call', '2026-03-01 10:15'],
     ['Indirizzo ufficio', 'Via Roma 120 16033 Lavagna'],
+    ['Marketing consent', 'yes'],
     ['Record ID', '1051'],
     ['workgroupId', 'other'],
   ])('leaves out the contact column "%s"', (header, value) => {

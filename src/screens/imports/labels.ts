@@ -30,6 +30,7 @@ export const FIELD_LABEL_KEYS: Record<ImportField, TranslationKey> = {
   lengthMaxM: 'contacts.lengthMax',
   budgetMax: 'contacts.habit.budget',
   homePort: 'contacts.habit.homePort',
+  marketingConsentAt: 'contacts.marketingConsent',
   owner: 'contacts.managedBy',
   currency: 'imports.field.currency',
   recordId: 'imports.field.recordId',

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { listFreeFormSpecs, type BoatInput } from '../../domain/boat';
-import type { ContactInput } from '../../domain/contact';
 import type { ImportedRecord } from '../../domain/importContracts';
 import type { ImportField } from '../../domain/importFields';
 import { LOCALE_NAMES } from '../../domain/locale';
@@ -39,10 +38,9 @@ function labelFields(t: TFunction, fieldTexts: FieldText[]): RecordValue[] {
 }
 
 function listContactValues(
-  contact: ContactInput,
-  notes: string[],
+  { input: contact, notes, marketingConsentAt }: Extract<ImportedRecord, { type: 'contacts' }>,
   t: TFunction,
-  { formatLength, formatPrice }: Formatters,
+  { formatDate, formatLength, formatPrice }: Formatters,
 ) {
   const { boatTypes, lengthMinM, lengthMaxM, budgetMax, homePort } = contact.habits;
   return labelFields(t, [
@@ -56,6 +54,7 @@ function listContactValues(
     ['lengthMaxM', lengthMaxM !== null && formatLength(lengthMaxM)],
     ['budgetMax', budgetMax !== null && formatPrice(budgetMax)],
     ['homePort', homePort],
+    ['marketingConsentAt', marketingConsentAt !== null && formatDate(marketingConsentAt)],
     ['notes', notes.join('\n')],
   ]);
 }
@@ -103,7 +102,7 @@ export function listRecordValues(
 ): RecordValue[] {
   switch (record.type) {
     case 'contacts':
-      return listContactValues(record.input, record.notes, t, formatters);
+      return listContactValues(record, t, formatters);
     case 'boats':
       return listBoatValues(record.input, t, formatters);
     case 'priceLists':

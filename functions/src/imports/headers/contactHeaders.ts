@@ -43,6 +43,10 @@ export const findContactField = createVocabulary<ImportField>({
   budgetMax: listPhrases(contacts['habit.budget'], 'max budget'),
   currency: CURRENCY_HEADERS,
   homePort: listPhrases(contacts['habit.homePort']),
+  marketingConsentAt: listPhrases(
+    contacts.marketingConsent,
+    'consent date, opt-in date, opt-in time',
+  ),
   owner: `${BROKER_HEADERS}, contact owner, owner name, owner email, proprietario, proprietario del contatto, propriétaire, propriétaire du contact, Besitzer, propietario, propietario del contacto, eigenaar, владелец`,
   recordId: 'Keelson ID',
 });

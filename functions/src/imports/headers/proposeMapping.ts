@@ -27,9 +27,12 @@ export function listSamples({ rows }: Table, columnIndex: number, sampleCount: n
   return samples;
 }
 
+function resemblesDate(text: string): boolean {
+  return (parseDate(text, 'dayFirst') ?? parseDate(text, 'monthFirst')) !== null;
+}
+
 function resemblesPhone(text: string): boolean {
-  if (!hasPhoneLength(text) || /\p{L}{5}/u.test(text)) return false;
-  return !parseDate(text, 'dayFirst') && !parseDate(text, 'monthFirst');
+  return hasPhoneLength(text) && !/\p{L}{5}/u.test(text) && !resemblesDate(text);
 }
 
 /** Checks the header's field against the column's values, where the header alone can mislead. */
@@ -47,6 +50,8 @@ function proposeField(
   if (field === 'emails' && isKeywordMatch && !samples.some(sample => sample.includes('@')))
     return null;
   if (field === 'phones' && isKeywordMatch && !samples.some(resemblesPhone)) return null;
+  // A column of "yes" and "no" does not say when a consent was given.
+  if (field === 'marketingConsentAt' && !samples.some(resemblesDate)) return null;
   // "Stato", "Estado" and "État" name both the status and the condition.
   if (field === 'status' && samples.every(parseCondition)) return 'condition';
   if (field === 'condition' && samples.every(parseBoatStatus)) return 'status';

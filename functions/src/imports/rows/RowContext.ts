@@ -1,8 +1,10 @@
 import type { BoatStatus } from '../../../../src/domain/boat';
+import type { ImportField } from '../../../../src/domain/importFields';
 import type { Locale } from '../../../../src/domain/locale';
 import { splitSearchWords } from '../../../../src/domain/searchText';
 import type { User } from '../../../../src/domain/user';
 import { findCountryCode } from '../../../../src/i18n/countries';
+import { findDateOrder, type DateOrder } from '../values/parseDate';
 import type { PriceConverter } from './PriceConverter';
 import type { RowReader } from './RowReader';
 
@@ -13,8 +15,16 @@ export interface RowContext {
   originalPriceLabel: string;
   boatStatus: BoatStatus;
   prices: PriceConverter;
+  dateOrder: DateOrder | null;
   findCountryCode: typeof findCountryCode;
   readOwnerId: (reader: RowReader) => string;
+}
+
+const DATE_FIELDS: ImportField[] = ['marketingConsentAt', 'validFrom', 'validUntil'];
+
+export function findFileDateOrder(readers: RowReader[]): DateOrder | null {
+  const texts = readers.flatMap(reader => DATE_FIELDS.map(field => reader.getText(field)));
+  return findDateOrder([...new Set(texts)]);
 }
 
 export type Member = Pick<User, 'id' | 'name' | 'email'>;

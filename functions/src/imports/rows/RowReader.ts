@@ -4,6 +4,7 @@ import type { ImportIssue, IssueCause } from '../../../../src/domain/importContr
 import type { ColumnMapping, ImportField } from '../../../../src/domain/importFields';
 import type { CsvRow } from '../csv';
 import { getColumnName, type Table } from '../readTable';
+import { parseDate, type DateOrder } from '../values/parseDate';
 import { findHeaderPriceFormat, type PriceFormat } from '../values/parsePrice';
 import { findHeaderUnit, parseQuantity, type Dimension, type Unit } from '../values/parseQuantity';
 
@@ -121,6 +122,14 @@ export class RowReader {
   ): Value | null {
     const [cell] = this.getValueCells(field);
     return cell ? this.parseCell(cell, parseText, cause) : null;
+  }
+
+  /** Returns `YYYY-MM-DD`. `order` is null when no date of the file shows it. */
+  readDate(field: ImportField, order: DateOrder | null): string | null {
+    const text = this.getText(field);
+    if (!order && parseDate(text, 'dayFirst') !== parseDate(text, 'monthFirst'))
+      return this.addFieldIssue('warning', 'ambiguousDate', field);
+    return this.readChoice(field, text => parseDate(text, order ?? 'dayFirst'), 'unreadableDate');
   }
 
   /** Where `schema` refuses 0, as for a year or a length, 0 means unknown. */

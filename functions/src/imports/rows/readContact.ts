@@ -9,6 +9,7 @@ import { emailInput, lengthInput, MAX_LONG_TEXT_LENGTH } from '../../../../src/d
 import type { ImportedRecord } from '../../../../src/domain/importContracts';
 import { parseBoatType, parseLanguage } from '../values/choices';
 import { splitEmails, splitList, splitPhones } from '../values/lists';
+import { parseZonedTime } from '../values/parseDate';
 import type { RowContext } from './RowContext';
 import type { Cell, RowReader } from './RowReader';
 
@@ -52,6 +53,13 @@ function readHabits(reader: RowReader, { prices }: RowContext): Habits {
   };
 }
 
+/** A date with no time zone becomes noon UTC, which is the same day nearly everywhere. */
+function readConsentTime(reader: RowReader, { dateOrder }: RowContext): number | null {
+  const date = reader.readDate('marketingConsentAt', dateOrder);
+  if (!date) return null;
+  return parseZonedTime(reader.getText('marketingConsentAt')) ?? Date.parse(`${date}T12:00:00Z`);
+}
+
 export function readContact(reader: RowReader, context: RowContext): ImportedRecord | null {
   const name = readName(reader);
   if (!name) return reader.addFieldIssue('error', 'missingName', 'name', 'firstName', 'lastName');
@@ -75,5 +83,11 @@ export function readContact(reader: RowReader, context: RowContext): ImportedRec
     habits: readHabits(reader, context),
   });
   const notes = reader.getCells('notes').flatMap(cell => cell.text.match(NOTE_CHUNK_PATTERN) ?? []);
-  return { type: 'contacts', input, notes, ownerUserId: context.readOwnerId(reader) };
+  return {
+    type: 'contacts',
+    input,
+    notes,
+    marketingConsentAt: readConsentTime(reader, context),
+    ownerUserId: context.readOwnerId(reader),
+  };
 }

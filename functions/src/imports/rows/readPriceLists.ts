@@ -6,8 +6,8 @@ import {
   type PriceListInput,
 } from '../../../../src/domain/priceList';
 import { isIncludedPhrase } from '../values/choices';
-import { findDateOrder, parseDate, type DateOrder } from '../values/parseDate';
 import type { PriceConverter } from './PriceConverter';
+import type { RowContext } from './RowContext';
 import type { RowReader } from './RowReader';
 
 interface RowGroup {
@@ -64,16 +64,6 @@ function readBasePrice(group: RowGroup, prices: PriceConverter) {
   return reader ? prices.readPrice(reader, source ? 'basePrice' : 'optionPrice') : null;
 }
 
-function readDate(group: RowGroup, field: ImportField, order: DateOrder | null): string | null {
-  const reader = findSourceRow(group, field);
-  if (!reader) return null;
-  const dateText = reader.getText(field);
-  if (!order && parseDate(dateText, 'dayFirst') !== parseDate(dateText, 'monthFirst')) {
-    return reader.addFieldIssue('warning', 'ambiguousDate', field);
-  }
-  return reader.readChoice(field, text => parseDate(text, order ?? 'dayFirst'), 'unreadableDate');
-}
-
 function readOptionPrice(
   reader: RowReader,
   prices: PriceConverter,
@@ -114,11 +104,7 @@ function rejectGroup(
   return firstReader.addFieldIssue('error', 'missingValue', ...fields);
 }
 
-function readPriceList(
-  group: RowGroup,
-  prices: PriceConverter,
-  dateOrder: DateOrder | null,
-): ImportedRecord | null {
+function readPriceList(group: RowGroup, { prices, dateOrder }: RowContext): ImportedRecord | null {
   const { shipyard, model, readers } = group;
   if (!shipyard) return rejectGroup(group, 'shipyard');
   if (!model) return rejectGroup(group, 'model');
@@ -126,8 +112,8 @@ function readPriceList(
   if (!basePrice || basePrice.priceEur === null)
     return rejectGroup(group, 'basePrice', 'optionPrice');
 
-  const validFrom = readDate(group, 'validFrom', dateOrder);
-  const validUntil = readDate(group, 'validUntil', dateOrder);
+  const validFrom = findSourceRow(group, 'validFrom')?.readDate('validFrom', dateOrder) ?? null;
+  const validUntil = findSourceRow(group, 'validUntil')?.readDate('validUntil', dateOrder) ?? null;
   const isReversed = validFrom !== null && validUntil !== null && validUntil < validFrom;
   const input = priceListInputSchema.parse({
     shipyard,
@@ -142,14 +128,9 @@ function readPriceList(
   return { type: 'priceLists', input, currency: basePrice.currency };
 }
 
-export function readPriceLists(readers: RowReader[], prices: PriceConverter) {
-  const dateTexts = readers.flatMap(reader => [
-    reader.getText('validFrom'),
-    reader.getText('validUntil'),
-  ]);
-  const dateOrder = findDateOrder([...new Set(dateTexts)]);
+export function readPriceLists(readers: RowReader[], context: RowContext) {
   return groupRows(readers).map(group => ({
     readers: group.readers,
-    record: readPriceList(group, prices, dateOrder),
+    record: readPriceList(group, context),
   }));
 }

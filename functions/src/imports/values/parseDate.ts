@@ -11,6 +11,7 @@ const SERIAL_PATTERN = /^[45]\d{4}$/;
 const SERIAL_EPOCH = '1899-12-30';
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d\d)$/;
+const ZONED_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ][\d:.]{5,} ?(Z|UTC|[+-]\d\d:?\d\d)$/;
 
 function listMonthNames(monthIndex: number): string {
   return LOCALES.flatMap(locale =>
@@ -52,6 +53,12 @@ export function parseDate(text: string, order: DateOrder): string | null {
     .find(Boolean);
   const numbers = dateText.match(/\d+/g) ?? [];
   return month && numbers.length === 2 ? buildDate(numbers[1], month, numbers[0]) : null;
+}
+
+/** Returns epoch milliseconds for an ISO 8601 time that names its zone, and null for other text. */
+export function parseZonedTime(text: string): number | null {
+  const time = ZONED_TIME_PATTERN.test(text) ? Date.parse(text) : NaN;
+  return Number.isNaN(time) ? null : time;
 }
 
 /** Returns the order that a file's dates prove, as `31/12/2027` does, or null. */
