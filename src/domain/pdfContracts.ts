@@ -13,6 +13,8 @@ const generatedPdfSchema = z.object({
   omittedImageCount: z.number(),
   /** The boat has a description, but not in the requested language. */
   isDescriptionOmitted: z.boolean().optional(),
+  /** Text that the font lacks was printed in Latin letters. */
+  hasTransliteratedText: z.boolean(),
 });
 export type GeneratedPdf = z.infer<typeof generatedPdfSchema>;
 

@@ -1,6 +1,7 @@
 import { adminFirestore } from '../../dev/adminFirestore';
 import { uploadFakeMedia } from '../../dev/fakes/createFakeMediaStore';
 import { renderBoatIllustration } from '../../dev/seed/renderBoatIllustration';
+import { PRINTABLE_RANGES } from '../../functions/src/pdf/TextConverter';
 import { createMediaPath } from '../../src/domain/media';
 import { generateBoatPdfContract, type BoatPdfRequest } from '../../src/domain/pdfContracts';
 import { createBoatWithPhotos } from '../support/boatPhotos';
@@ -13,7 +14,7 @@ import {
   createTestId,
   type TestUser,
 } from '../support/factories';
-import { readPdfPages } from '../support/readPdfPages';
+import { MISSING_GLYPH, readPdfPages } from '../support/readPdfPages';
 
 let user: TestUser;
 
@@ -103,6 +104,40 @@ it('keeps a spec sheet to one page when every text has its maximum length', asyn
   });
 
   expect(await printBoat(boat, { documentType: 'specSheet' })).toMatchObject({ pageCount: 1 });
+});
+
+it('has a glyph for every character in PRINTABLE_RANGES', async () => {
+  const characters = PRINTABLE_RANGES.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, offset) => String.fromCodePoint(first + offset)),
+  );
+  const boat = await createBoat(user, { description: { en: characters.join(' ') } });
+
+  const { text } = await printBoat(boat);
+
+  expect(text).toContain('✓ ✔');
+  expect(text).not.toContain(MISSING_GLYPH);
+});
+
+it('transliterates the letterhead', async () => {
+  const broker = await createAdmin({ name: '王伟' });
+  await adminFirestore.doc(`workgroups/${broker.workgroupId}`).update({ address: '上海' });
+
+  const { text } = await printBoat(await createBoat(broker), {}, broker);
+
+  expect(text).toMatch(/ShangHai.*WangWei/);
+});
+
+it('prints a spec sheet whose texts grow by transliteration', async () => {
+  const text = '装 '.repeat(100);
+  const boat = await createBoat(user, {
+    make: text,
+    name: text,
+    engines: text.replaceAll(' ', '窗'),
+  });
+
+  expect(await printBoat(boat, { documentType: 'specSheet' })).toMatchObject({
+    hasTransliteratedText: true,
+  });
 });
 
 it('follows a brochure’s cover and details with photo pages', async () => {

@@ -2,6 +2,9 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 
+/** A glyph that the font lacks reads back as U+0000. */
+export const MISSING_GLYPH = '\0';
+
 const EXTRACTION_SCRIPT = `
   import { buffer } from 'node:stream/consumers';
   import { extractText } from 'unpdf';

@@ -28,8 +28,6 @@ const PRICE_WIDTH = 150;
 const SECTION_GAP = 16;
 const SPEC_GAP = 28;
 const SPEC_CELL_WIDTH = (CONTENT_WIDTH - SPEC_GAP) / 4;
-/** The font has no emoji, and would draw a box for each. ©, ® and ™ are pictographs that it has. */
-const EMOJI_PATTERN = /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Presentation}|\uFE0F|\u200D/gu;
 
 interface Spec {
   label: string;
@@ -47,7 +45,7 @@ function listKnownSpecs(boat: Boat, fields: BoatSpecField[], { t, formatters }: 
 
 /** Empty when the boat has no description in the document's language. */
 export function getDescription(boat: Boat, { formatters }: Language): string {
-  return (boat.description[formatters.locale] ?? '').replace(EMOJI_PATTERN, '').trim();
+  return (boat.description[formatters.locale] ?? '').trim();
 }
 
 /** A landscape photo fills the frame. A portrait one is shown whole, or it would lose its mast. */

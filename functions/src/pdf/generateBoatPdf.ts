@@ -39,12 +39,13 @@ export async function generateBoatPdf(
   const letterhead = { workgroup, logo: logo.images[0], broker: caller };
   const renderContent = (content: Content[]) =>
     renderPdf(createDocument(title, letterhead, language, content));
-  const { pdfBase64 } = isSpecSheet
+  const { pdfBase64, hasTransliteratedText } = isSpecSheet
     ? await renderSpecSheet(boat, photos.images[0], language, renderContent)
     : await renderContent(createBrochureContent(boat, photos.images, language));
   return {
     fileName: createFileName(title),
     pdfBase64,
+    hasTransliteratedText,
     omittedImageCount: photos.omittedCount + logo.omittedCount,
     isDescriptionOmitted: !boat.description[lang] && Object.values(boat.description).some(Boolean),
   };

@@ -1,5 +1,6 @@
 import pdfmake from 'pdfmake';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { TextConverter } from './TextConverter';
 
 // pdfmake's own Roboto lacks U+202F, the group separator of French numbers.
 const FONT_PATHS = {
@@ -16,16 +17,24 @@ pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(path => Object.values(FONT_PATHS).includes(path));
 
 export interface PdfDocument extends TDocumentDefinitions {
+  header?: () => Content;
   footer: (page: number, pageCount: number) => Content;
 }
 
 export async function renderPdf(document: PdfDocument) {
+  const converter = new TextConverter();
   let pageCount = 0;
-  // pdfmake reports the page count only to the header and footer callbacks.
-  function createFooter(page: number, totalPageCount: number): Content {
-    pageCount = totalPageCount;
-    return document.footer(page, totalPageCount);
-  }
-  const pdfBase64 = await pdfmake.createPdf({ ...document, footer: createFooter }).getBase64();
-  return { pdfBase64, pageCount };
+  const pdfBase64 = await pdfmake
+    .createPdf({
+      ...document,
+      content: converter.convertContent(document.content),
+      header: () => converter.convertContent(document.header?.()),
+      footer(page, totalPageCount) {
+        // pdfmake reports the page count only to the header and footer callbacks.
+        pageCount = totalPageCount;
+        return converter.convertContent(document.footer(page, totalPageCount));
+      },
+    })
+    .getBase64();
+  return { pdfBase64, pageCount, hasTransliteratedText: converter.hasTransliteratedText };
 }

@@ -15,24 +15,24 @@ import type { PdfImage } from './loadImages';
 import type { renderPdf } from './renderPdf';
 import { CONTENT_WIDTH } from './theme';
 
-/** From the most generous to the most compact. A value of 0 omits that part. */
+/** In descending order of height. A value of 0 omits that part. */
 const LAYOUTS = [
   { photoHeight: 260, descriptionLength: 500, equipmentCount: 24 },
   { photoHeight: 200, descriptionLength: 300, equipmentCount: 8 },
   { photoHeight: 200, descriptionLength: 300, equipmentCount: 0 },
-  { photoHeight: 0, descriptionLength: 0, equipmentCount: 0 },
 ];
+const MINIMAL_LAYOUT = { photoHeight: 0, descriptionLength: 0, equipmentCount: 0 };
 
-/** Renders the first layout that fits on one page. */
+/** Renders the first layout that fits on one page, or else MINIMAL_LAYOUT. */
 export async function renderSpecSheet(
   boat: Boat,
   cover: PdfImage | undefined,
   language: Language,
   renderContent: (content: Content[]) => ReturnType<typeof renderPdf>,
 ) {
-  for (const { photoHeight, descriptionLength, equipmentCount } of LAYOUTS) {
+  function renderLayout({ photoHeight, descriptionLength, equipmentCount }: typeof MINIMAL_LAYOUT) {
     const description = truncateText(getDescription(boat, language), descriptionLength);
-    const pdf = await renderContent([
+    return renderContent([
       createBoatTitle(boat, language),
       cover && photoHeight > 0
         ? { stack: [createPhoto(cover, CONTENT_WIDTH, photoHeight)], margin: [0, 10, 0, -16] }
@@ -42,7 +42,11 @@ export async function renderSpecSheet(
       createSpecifications(boat, language),
       createEquipment(boat, language, equipmentCount),
     ]);
+  }
+
+  for (const layout of LAYOUTS) {
+    const pdf = await renderLayout(layout);
     if (pdf.pageCount === 1) return pdf;
   }
-  throw new Error(`no layout fits boat ${boat.id} on one page`);
+  return renderLayout(MINIMAL_LAYOUT);
 }

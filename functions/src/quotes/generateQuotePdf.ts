@@ -31,6 +31,13 @@ export async function generateQuotePdf(
   const letterhead = { workgroup, logo: logo.images[0], broker: owner?.active ? owner : caller };
   const client = contact ?? { name: quote.contactName, company: '' };
   const content = createQuoteContent(quote, client, letterhead, language);
-  const { pdfBase64 } = await renderPdf(createDocument(title, letterhead, language, content));
-  return { fileName: createFileName(title), pdfBase64, omittedImageCount: logo.omittedCount };
+  const { pdfBase64, hasTransliteratedText } = await renderPdf(
+    createDocument(title, letterhead, language, content),
+  );
+  return {
+    fileName: createFileName(title),
+    pdfBase64,
+    hasTransliteratedText,
+    omittedImageCount: logo.omittedCount,
+  };
 }

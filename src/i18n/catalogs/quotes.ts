@@ -680,6 +680,15 @@ export const quotes = {
     ru: 'Описания на этом языке нет, поэтому оно не вошло в PDF.',
     nl: 'De boot heeft geen beschrijving in deze taal, dus die ontbreekt in de pdf.',
   },
+  textTransliterated: {
+    en: 'Some characters were rewritten in Latin letters. Check the spelling before you send it.',
+    it: 'Alcuni caratteri sono stati trascritti in lettere latine. Controlla la grafia prima di inviare.',
+    fr: 'Certains caractères ont été transcrits en lettres latines. Vérifiez l’orthographe avant l’envoi.',
+    de: 'Einige Zeichen wurden in lateinische Buchstaben umgeschrieben. Bitte vor dem Senden prüfen.',
+    es: 'Algunos caracteres se han transcrito en letras latinas. Revisa la grafía antes de enviar.',
+    ru: 'Некоторые символы переданы латиницей. Проверьте написание перед отправкой.',
+    nl: 'Sommige tekens zijn omgezet naar Latijnse letters. Controleer de spelling voor je verstuurt.',
+  },
   sendBrochure: {
     en: 'Send brochure',
     it: 'Invia brochure',

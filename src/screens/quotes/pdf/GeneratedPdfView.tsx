@@ -35,7 +35,7 @@ export function GeneratedPdfView({ pdf, renderFooter }: GeneratedPdfViewProps) {
   }
   if (pdf.status !== 'loaded') return <LoadState status={pdf.status} onRetry={pdf.reload} />;
 
-  const { file, omittedImageCount, isDescriptionOmitted } = pdf.data;
+  const { file, omittedImageCount, isDescriptionOmitted, hasTransliteratedText } = pdf.data;
   return (
     <>
       {omittedImageCount > 0 && (
@@ -49,6 +49,11 @@ export function GeneratedPdfView({ pdf, renderFooter }: GeneratedPdfViewProps) {
       {isDescriptionOmitted && (
         <ScreenToolbar>
           <Banner tone="info" message={t('quotes.descriptionOmitted')} />
+        </ScreenToolbar>
+      )}
+      {hasTransliteratedText && (
+        <ScreenToolbar>
+          <Banner tone="warning" message={t('quotes.textTransliterated')} />
         </ScreenToolbar>
       )}
       <PdfPreview key={file.uri} uri={file.uri} />
