@@ -18,7 +18,7 @@ import { createQuote } from '../support/quotes';
 
 const ADMINS: CallerName[] = ['admin', 'otherWorkgroup'];
 
-/** Who gets past the caller check. Each then acts only within their own workgroup. */
+/** Who passes the caller check. Each then acts only within their own workgroup. */
 const CALLERS_BY_FUNCTION: Record<string, CallerName[]> = {
   changeMemberRole: ADMINS,
   connectPortal: ADMINS,
@@ -82,6 +82,14 @@ it.each(Object.entries(CALLERS_BY_FUNCTION))(
     expect(admittedCallers).toEqual(expectedCallers);
   },
 );
+
+it.each([
+  ['colleague', 'permission-denied'],
+  ['inactive', 'permission-denied'],
+  ['signedOut', 'unauthenticated'],
+] as const)("refuses an admin's callable to the %s caller with %s", async (callerName, code) => {
+  expect(await getCallOutcome(callerName, 'createApiKey', { name: 'Site' })).toBe(code);
+});
 
 it('has a table row for every callable', () => {
   const callableNames = Object.entries(deployedFunctions).flatMap(([name, { __endpoint }]) =>

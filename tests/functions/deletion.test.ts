@@ -39,7 +39,7 @@ it('ignores a late delete event for a record that exists again', async () => {
   expect(removeDependents).not.toHaveBeenCalled();
 });
 
-it("leaves another workgroup's card alone when it names the deleted contact's id", async () => {
+it("does not change another workgroup's card that names the deleted contact's id", async () => {
   const [user, outsider] = await Promise.all([createAdmin(), createAdmin()]);
   const contact = await createContact(user);
   await Promise.all([user, outsider].map(owner => createCard(owner, { contactId: contact.id })));

@@ -11,7 +11,6 @@ import {
   IMPORTED_MATCH_TIME,
 } from '../../functions/src/matches/matchesDocument';
 import { recomputeImportedBoatMatches } from '../../functions/src/matches/recomputeMatches';
-import { addUpdatedAt } from '../../functions/src/shared/records';
 import { activitySchema } from '../../src/domain/activity';
 import { boatSchema } from '../../src/domain/boat';
 import { contactSchema, EMPTY_HABITS, type Habits } from '../../src/domain/contact';
@@ -23,6 +22,7 @@ import {
   createRecord,
   fetchServerDocument,
 } from '../support/factories';
+import { updateServerRecord } from '../support/publishing';
 import { waitUntil } from '../support/waitUntil';
 
 const habits: Habits = { ...EMPTY_HABITS, boatTypes: ['motor'], budgetMax: 300_000 };
@@ -33,10 +33,6 @@ function waitForMatches(contactId: string, expectedFields: object) {
     expect(matches).toMatchObject(expectedFields);
     return matches;
   });
-}
-
-function updateDocument(path: string, fields: object) {
-  return adminFirestore.doc(path).update(addUpdatedAt(fields));
 }
 
 async function createMatch() {
@@ -67,7 +63,7 @@ describe('match triggers', () => {
     async fields => {
       const { contact, boat } = await createMatch();
 
-      await updateDocument(`boats/${boat.id}`, fields);
+      await updateServerRecord(`boats/${boat.id}`, fields);
 
       await waitForMatches(contact.id, { boatIds: [], newMatchCount: 0 });
     },
@@ -84,7 +80,7 @@ describe('match triggers', () => {
   it('stores no match for a contact with no criteria', async () => {
     const { contact } = await createMatch();
 
-    await updateDocument(`contacts/${contact.id}`, { habits: EMPTY_HABITS });
+    await updateServerRecord(`contacts/${contact.id}`, { habits: EMPTY_HABITS });
 
     await waitForMatches(contact.id, { boatIds: [] });
   });
@@ -106,7 +102,7 @@ describe('match triggers', () => {
   it('follows a handover', async () => {
     const { contact } = await createMatch();
 
-    await updateDocument(`contacts/${contact.id}`, { ownerUserId: 'colleague' });
+    await updateServerRecord(`contacts/${contact.id}`, { ownerUserId: 'colleague' });
 
     await waitForMatches(contact.id, { ownerUserId: 'colleague', newMatchCount: 1 });
   });

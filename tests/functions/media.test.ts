@@ -73,14 +73,13 @@ describe('signing', () => {
     expect(await requestUpload(member, createPath(boatDirectory), overrides)).toBe(expected);
   });
 
-  it('accepts a PDF only as a chat attachment', async () => {
-    const requestPdfUpload = (directory: string) =>
-      requestUpload(member, createPath(directory, `${createTestId()}.pdf`), {
-        contentType: 'application/pdf',
-      });
+  it.each([
+    ['signed', 'an attachment', () => `chat/${member.id}`],
+    ['invalid-argument', 'a photo', () => boatDirectory],
+  ])('answers %s to a PDF as %s', async (expected, _description, getDirectory) => {
+    const path = createPath(getDirectory(), `${createTestId()}.pdf`);
 
-    expect(await requestPdfUpload(`chat/${member.id}`)).toBe('signed');
-    expect(await requestPdfUpload(boatDirectory)).toBe('invalid-argument');
+    expect(await requestUpload(member, path, { contentType: 'application/pdf' })).toBe(expected);
   });
 
   it('refuses a file id that is short enough to guess', async () => {

@@ -25,6 +25,7 @@ import {
 } from '../support/chat';
 import { callAs } from '../support/devices';
 import { createAdmin, createMember, createTestId, type TestUser } from '../support/factories';
+import { updateServerRecord } from '../support/publishing';
 import { waitUntil } from '../support/waitUntil';
 
 function createRecordingSender(invalidTokens: string[] = []) {
@@ -37,7 +38,7 @@ function createRecordingSender(invalidTokens: string[] = []) {
 }
 
 function updateUser(user: TestUser, fields: object) {
-  return adminFirestore.doc(`users/${user.id}`).update({ ...fields });
+  return updateServerRecord(`users/${user.id}`, fields);
 }
 
 function waitForLastMessage(conversationId: string, text: string) {

@@ -1,7 +1,6 @@
 import { FAKE_PORTAL_CREDENTIAL } from '../../dev/fakes/fakePortal';
 import { setWorkgroupAccess } from '../../functions/src/provisioning/setAccess';
 import { requirePortal } from '../../functions/src/publishing/channelDocuments';
-import { createApiKeyContract, revokeApiKeyContract } from '../../src/domain/apiKey';
 import type { CallableContract } from '../../src/domain/callable';
 import {
   connectPortalContract,
@@ -12,7 +11,7 @@ import {
   type Portal,
 } from '../../src/domain/channel';
 import { callAs } from '../support/devices';
-import { createAdmin, createMember, fetchServerRecords, type TestUser } from '../support/factories';
+import { createAdmin, fetchServerRecords, type TestUser } from '../support/factories';
 import {
   createPortal,
   createPublishableBoat,
@@ -134,44 +133,15 @@ describe('a pushed feed', () => {
   });
 });
 
-describe('authorization', () => {
-  const portalContracts: CallableContract[] = [
-    updatePortalContract,
-    replaceFeedUrlContract,
-    disconnectPortalContract,
-  ];
-  const adminContracts: CallableContract[] = [
-    ...portalContracts,
-    connectPortalContract,
-    createApiKeyContract,
-    revokeApiKeyContract,
-  ];
+it.each<CallableContract>([
+  updatePortalContract,
+  replaceFeedUrlContract,
+  disconnectPortalContract,
+  retryPortalContract,
+])('refuses $name on the portal of another workgroup', async contract => {
+  const portal = await createPortal(await createAdmin());
 
-  it.each(adminContracts)('refuses $name to a member', async contract => {
-    await expect(callAs(await createMember(admin), contract, {})).rejects.toMatchObject({
-      code: 'functions/permission-denied',
-    });
-  });
-
-  it.each(adminContracts.concat(retryPortalContract))(
-    'refuses $name to an inactive admin',
-    async contract => {
-      const inactiveAdmin = await createMember(admin, { role: 'admin', active: false });
-
-      await expect(callAs(inactiveAdmin, contract, {})).rejects.toMatchObject({
-        code: 'functions/permission-denied',
-      });
-    },
-  );
-
-  it.each(portalContracts.concat(retryPortalContract))(
-    'refuses $name on the portal of another workgroup',
-    async contract => {
-      const portal = await createPortal(await createAdmin());
-
-      await expect(
-        callAs(admin, contract, { channelId: portal.id, name: 'Renamed' }),
-      ).rejects.toMatchObject({ code: 'functions/not-found' });
-    },
-  );
+  await expect(
+    callAs(admin, contract, { channelId: portal.id, name: 'Renamed' }),
+  ).rejects.toMatchObject({ code: 'functions/not-found' });
 });

@@ -110,14 +110,3 @@ it('names the file with no path separator', async () => {
 
   expect(fileName).toMatch(/^Quote-\d{4}-\w{6}-Levante-28-30-Coupe\.pdf$/);
 });
-
-it.each([
-  ['another workgroup', () => createAdmin(), 'functions/not-found'],
-  ['an inactive user', () => createMember(user, { active: false }), 'functions/permission-denied'],
-])('refuses %s', async (_, createCaller, code) => {
-  const { id: quoteId } = await createQuote(user);
-
-  await expect(
-    callAs(await createCaller(), generateQuotePdfContract, { quoteId }),
-  ).rejects.toMatchObject({ code });
-});

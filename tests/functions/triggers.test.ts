@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import deployedFunctions from '../../dev/functions';
 import { COLLECTION_NAMES } from '../../src/domain/cachedCollections';
 
@@ -12,7 +13,7 @@ it('retries every trigger', () => {
 it('has a deletion trigger for every cached collection whose records can be deleted', () => {
   const deletionPatterns = triggers
     .filter(trigger => trigger.eventType.endsWith('.deleted'))
-    .map(trigger => String(trigger.eventFilterPathPatterns?.document));
+    .map(trigger => z.string().parse(trigger.eventFilterPathPatterns?.document));
   const coveredCollections = deletionPatterns.map(pattern => pattern.split('/').at(-2));
 
   expect(COLLECTION_NAMES.filter(name => !coveredCollections.includes(name))).toEqual([

@@ -1,18 +1,9 @@
-import { once } from 'node:events';
-import { Agent, createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { registerCleanup } from '../../../tests/support/cleanup';
+import { Agent } from 'node:http';
+import { startLoopbackServer } from '../../../tests/support/startLoopbackServer';
 import { createPortalClient } from './createPortalClient';
 import { publishingAdapters } from './releaseAdapters';
 
 const UPLOAD = { credential: 'secret', xml: '<feed/>' };
-
-async function startLoopbackServer(handleRequest: RequestListener) {
-  const server = createServer(handleRequest);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  registerCleanup(() => once(server.close(), 'close'));
-  return { server, port: (server.address() as AddressInfo).port };
-}
 
 it.each([
   [204, null],
@@ -21,23 +12,17 @@ it.each([
   [422, 'feedRefused'],
   [503, 'unreachable'],
 ])('reports status %d as %s', async (statusCode, expected) => {
-  const { port } = await startLoopbackServer((_, response) => response.writeHead(statusCode).end());
+  const { url } = await startLoopbackServer((_, response) => response.writeHead(statusCode).end());
 
-  const result = await createPortalClient(new Agent()).uploadFeed({
-    ...UPLOAD,
-    url: `http://127.0.0.1:${port}`,
-  });
+  const result = await createPortalClient(new Agent()).uploadFeed({ ...UPLOAD, url });
 
   expect(result).toBe(expected);
 });
 
 it('reports a server that never responds as a timeout', async () => {
-  const { port } = await startLoopbackServer(request => request.resume());
+  const { url } = await startLoopbackServer(request => request.resume());
 
-  const result = await createPortalClient(new Agent(), 50).uploadFeed({
-    ...UPLOAD,
-    url: `http://127.0.0.1:${port}`,
-  });
+  const result = await createPortalClient(new Agent(), 50).uploadFeed({ ...UPLOAD, url });
 
   expect(result).toBe('timeout');
 });
