@@ -71,7 +71,7 @@ export const quoteInputSchema = z.object({
 });
 export type QuoteInput = z.infer<typeof quoteInputSchema>;
 
-/** `2027-K3F9AB`. It derives from the id, because an offline phone cannot draw a serial number. */
+/** `2027-K3F9AB`. It derives from the id, because an offline phone cannot allocate a serial number. */
 export function getQuoteNumber({ id, createdAt }: Pick<Quote, 'id' | 'createdAt'>): string {
   return `${new Date(createdAt).getUTCFullYear()}-${id.slice(0, 6).toUpperCase()}`;
 }

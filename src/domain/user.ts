@@ -36,7 +36,7 @@ export function listInactiveReasons(user: User): InactiveReason[] {
   return user.inactiveReasons.length > 0 ? user.inactiveReasons : ['operator'];
 }
 
-/** Adds or lifts one reason. A user is active only when no reason remains. */
+/** Adds or removes one reason. A user is active only when no reason remains. */
 export function calculateAccess(
   user: User,
   reason: InactiveReason,

@@ -10,7 +10,7 @@ import { createSearchKeys } from './searchKeys';
 
 const BATCH_SIZE = 200;
 
-/** Validates every entry, then stores each one in place of any with its make, model and year. */
+/** Validates every entry, then stores each one, replacing any with its make, model and year. */
 export async function storeEncyclopaediaEntries(
   inputs: readonly EncyclopaediaEntryInput[],
 ): Promise<void> {

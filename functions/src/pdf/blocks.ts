@@ -4,7 +4,7 @@ import { COLORS, CONTENT_WIDTH } from './theme';
 const LONG_TITLE_LENGTH = 36;
 const MAX_TITLE_LENGTH = 100;
 
-/** A hairline below each row, and a stronger line below the header. */
+/** A light line below each row, and a dark one below the header. */
 export const RULED_TABLE_LAYOUT: CustomTableLayout = {
   hLineWidth: index => (index === 0 ? 0 : 0.5),
   hLineColor: (index, { table }) => (index === table.headerRows ? COLORS.primary : COLORS.rule),

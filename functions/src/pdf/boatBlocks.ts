@@ -48,7 +48,7 @@ export function getDescription(boat: Boat, { formatters }: Language): string {
   return (boat.description[formatters.locale] ?? '').trim();
 }
 
-/** A landscape photo fills the frame. A portrait one is shown whole, or it would lose its mast. */
+/** A landscape photo fills the frame. A portrait one is not cropped, which would cut off a mast. */
 export function createPhoto(
   { dataUrl, isPortrait }: PdfImage,
   width: number,

@@ -8,7 +8,7 @@ import {
   requireRecord,
 } from '../shared/records';
 
-/** Sets or lifts the operator's deactivation. Returns the reasons that still keep the user inactive. */
+/** Sets or clears the operator's deactivation. Returns the reasons that still keep the user inactive. */
 export function setUserAccess(userId: string, isAllowed: boolean): Promise<string[]> {
   const reference = getFirestore().doc(`users/${userId}`);
   return getFirestore().runTransaction(async transaction => {

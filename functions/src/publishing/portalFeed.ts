@@ -54,7 +54,7 @@ export function validateAdvert(
 
 /**
  * Renders the entries that have the format's required fields. Returns null when `office` lacks one:
- * an empty feed in its place would make the portal delete every advert.
+ * an empty feed would make the portal delete every advert.
  */
 export function renderPortalFeed(
   formatName: PortalFormat,

@@ -11,7 +11,7 @@ export interface PriceFormat {
 /** The ISO 4217 code for "no currency", given to an unknown one. It never has a rate. */
 export const UNKNOWN_CURRENCY = 'XXX';
 
-// The Albanian lek is left out, because "all" is a common word in headers.
+// The Albanian lek is excluded, because "all" is a common word in headers.
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency').filter(code => code !== 'ALL'));
 const CURRENCIES_BY_SYMBOL = new Map(
   Object.entries({
