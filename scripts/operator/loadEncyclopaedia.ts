@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { storeEncyclopaediaEntries } from '../../functions/src/encyclopaedia/storeEncyclopaediaEntries';
 import { proposeMapping } from '../../functions/src/imports/headers/proposeMapping';
 import { readTable } from '../../functions/src/imports/readTable';
+import { isLayoutRow } from '../../functions/src/imports/rows/isLayoutRow';
 import { readModelSpecs } from '../../functions/src/imports/rows/readBoat';
 import { createRowReaders, type RowReader } from '../../functions/src/imports/rows/RowReader';
 import type { EncyclopaediaEntryInput } from '../../src/domain/encyclopaedia';
@@ -21,7 +22,9 @@ export async function loadEncyclopaedia(filePath: string): Promise<void> {
   if (!columnMapping.includes('make') || !columnMapping.includes('model')) {
     throw new Error(`${filePath} must have the columns make and model`);
   }
-  const readers = createRowReaders(table, columnMapping);
+  const readers = createRowReaders(table, columnMapping).filter(
+    ({ row }) => !isLayoutRow(table, row),
+  );
   const entries = readers.flatMap(reader => readEntry(reader) ?? []);
   await storeEncyclopaediaEntries(entries);
 

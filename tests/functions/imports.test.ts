@@ -233,28 +233,44 @@ describe('exportRecords', () => {
   });
 });
 
-it('loads an encyclopaedia CSV and prints its row errors', async () => {
-  const directory = await mkdtemp(join(tmpdir(), 'keelson-'));
-  registerCleanup(() => rm(directory, { recursive: true }));
-  const filePath = join(directory, 'models.csv');
-  await writeFile(
-    filePath,
-    'make;model;yearFrom;lengthM;beamM;draftM;displacementKg;fuelL;waterL\nQuillon;Zeta;2019;12,5;13 ft;1,9;8.200;200;330\nQuillon;;2020',
-  );
-  const log = jest.spyOn(console, 'log').mockImplementation(() => undefined);
+describe('loadEncyclopaedia', () => {
+  /** Returns the printed lines. */
+  async function loadCsv(csv: string): Promise<unknown[]> {
+    const directory = await mkdtemp(join(tmpdir(), 'keelson-'));
+    registerCleanup(() => rm(directory, { recursive: true }));
+    const filePath = join(directory, 'models.csv');
+    await writeFile(filePath, csv);
+    const lines: unknown[] = [];
+    jest.spyOn(console, 'log').mockImplementation(line => lines.push(line));
+    await loadEncyclopaedia(filePath);
+    return lines;
+  }
 
-  await loadEncyclopaedia(filePath);
+  it('stores an entry in metres, kilograms and litres', async () => {
+    await loadCsv(
+      'make;model;yearFrom;lengthM;beamM;draftM;displacementKg;fuelL;waterL\nQuillon;Zeta;2019;12,5;13 ft;1,9;8.200;200;330',
+    );
 
-  expect(await fetchServerDocument('encyclopaedia/quillon-zeta--2019')).toMatchObject({
-    lengthM: 12.5,
-    beamM: 3.96,
-    draftM: 1.9,
-    displacementKg: 8200,
-    fuelL: 200,
-    waterL: 330,
+    expect(await fetchServerDocument('encyclopaedia/quillon-zeta--2019')).toMatchObject({
+      lengthM: 12.5,
+      beamM: 3.96,
+      draftM: 1.9,
+      displacementKg: 8200,
+      fuelL: 200,
+      waterL: 330,
+    });
   });
-  expect(log.mock.calls).toEqual([
-    [expect.stringContaining('error: row 3, column model')],
-    ['Rows stored: 1. Rows in error: 1.'],
-  ]);
+
+  it('prints the row and column of an error', async () => {
+    expect(await loadCsv('make;model\nQuillon;Eta\nQuillon;')).toEqual([
+      expect.stringContaining('error: row 3, column model'),
+      'Rows stored: 1. Rows in error: 1.',
+    ]);
+  });
+
+  it('stores no entry for a repeated header or a divider', async () => {
+    expect(await loadCsv('make;model\nQuillon;Theta\nmake;model\n----;----')).toEqual([
+      'Rows stored: 1. Rows in error: 0.',
+    ]);
+  });
 });
