@@ -1,4 +1,4 @@
-import { createAdvert } from '../functions/src/publishing/advert';
+import { createFeedEntry } from '../functions/src/publishing/advert';
 import { getListingReference } from '../functions/src/publishing/listedBoats';
 import { createQueuedFields } from '../functions/src/publishing/publishBoat';
 import type { Boat } from '../src/domain/boat';
@@ -7,14 +7,14 @@ import { mediaAdapters } from './functions/mediaAdapters';
 
 /** Returns the listing of a boat that was published and delivered when it was created. */
 export function createSyncedListing(boat: Boat, channelId: string): Listing {
-  const advert = createAdvert(boat, mediaAdapters.mediaBucket);
+  const entry = createFeedEntry(boat, mediaAdapters.mediaBucket);
   return {
-    ...createQueuedFields(advert),
-    id: getListingReference(channelId, advert.id).id,
+    ...createQueuedFields(entry),
+    id: getListingReference(channelId, entry.advert.id).id,
     workgroupId: boat.workgroupId,
     boatId: boat.id,
     channel: channelId,
-    externalId: advert.id,
+    externalId: entry.advert.id,
     state: 'synced',
     publishedAt: boat.createdAt,
     syncedAt: boat.createdAt,

@@ -120,6 +120,23 @@ describe('edits', () => {
     expect(await fetchListing(boat, portal.id)).toEqual(listing);
   });
 
+  it('syncs a listing again when the event of an undone edit arrives late', async () => {
+    const { portal, boat, listing } = await createPortalListing('pull');
+    await updateServerRecord(`boats/${boat.id}`, { priceEur: boat.priceEur });
+
+    await updateBoatListings(publishingContext, {
+      id: 'edit',
+      before: boat,
+      after: { ...boat, priceEur: 1 },
+    });
+
+    await waitUntil(async () =>
+      expect((await fetchListing(boat, portal.id))?.syncedAt).toBeGreaterThan(
+        Number(listing.syncedAt),
+      ),
+    );
+  });
+
   it('leaves a listing unchanged when an edit event is repeated', async () => {
     const { portal, boat, listing } = await createPortalListing('pull');
 

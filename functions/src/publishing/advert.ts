@@ -52,6 +52,16 @@ export function createAdvert(boat: Boat, mediaBucket: MediaBucket) {
 
 export type Advert = ReturnType<typeof createAdvert>;
 
+export interface FeedEntry {
+  advert: Advert;
+  /** Epoch milliseconds. */
+  modifiedAt: number;
+}
+
+export function createFeedEntry(boat: Boat, mediaBucket: MediaBucket): FeedEntry {
+  return { advert: createAdvert(boat, mediaBucket), modifiedAt: boat.updatedAt };
+}
+
 /** A published boat stays listed while under offer. */
 export function canStayListed({ status, photoUrls }: Advert): boolean {
   return (status === 'available' || status === 'under_offer') && photoUrls.length > 0;

@@ -7,7 +7,7 @@ import type { Listing } from '../../../src/domain/listing';
 import type { Workgroup } from '../../../src/domain/workgroup';
 import type { WriteEvent } from '../shared/createWriteTrigger';
 import { fetchDocuments, findRecord, queryWorkgroup } from '../shared/records';
-import { canStayListed, createAdvert } from './advert';
+import { canStayListed, createAdvert, createFeedEntry } from './advert';
 import { findPortal, getChannelReference } from './channelDocuments';
 import { createOffice } from './formats/FeedFormat';
 import { fetchListedBoats, getListingReference } from './listedBoats';
@@ -34,8 +34,8 @@ export async function updateBoatListings(
     );
     if (listings.empty) return;
     const boat = await findRecord('boats', before.workgroupId, before.id, transaction);
-    const advert = boat && createAdvert(boat, mediaBucket);
-    const queuedFields = advert && canStayListed(advert) ? createQueuedFields(advert) : null;
+    const entry = boat && createFeedEntry(boat, mediaBucket);
+    const queuedFields = entry && canStayListed(entry.advert) ? createQueuedFields(entry) : null;
     for (const document of listings.docs) {
       const publishedAt = storedTimestamp.parse(document.get('publishedAt'));
       if (!queuedFields || publishedAt < withdrawalTime) transaction.delete(document.ref);

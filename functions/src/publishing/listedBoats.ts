@@ -3,8 +3,7 @@ import { boatSchema } from '../../../src/domain/boat';
 import { listingSchema, type Listing } from '../../../src/domain/listing';
 import type { MediaBucket } from '../media/MediaBucket';
 import { parseDocument } from '../shared/records';
-import { canStayListed, createAdvert } from './advert';
-import type { FeedEntry } from './formats/FeedFormat';
+import { canStayListed, createFeedEntry, type FeedEntry } from './advert';
 
 export interface ListedBoat extends FeedEntry {
   listing: Listing;
@@ -41,9 +40,9 @@ export async function fetchListedBoats(
   return entries.flatMap((entry, index) => {
     const boat = parseDocument(boatSchema, boatDocuments[index]);
     if (boat?.workgroupId !== entry.listing.workgroupId) return [];
-    const advert = createAdvert(boat, mediaBucket);
-    return canStayListed(advert)
-      ? [{ ...entry, advert, modifiedAt: boat.updatedAt, listerUserId: boat.listerUserId }]
+    const feedEntry = createFeedEntry(boat, mediaBucket);
+    return canStayListed(feedEntry.advert)
+      ? [{ ...entry, ...feedEntry, listerUserId: boat.listerUserId }]
       : [];
   });
 }

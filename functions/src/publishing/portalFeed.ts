@@ -2,12 +2,11 @@ import type { Portal, PortalFormat } from '../../../src/domain/channel';
 import type { Listing } from '../../../src/domain/listing';
 import type { MediaBucket } from '../media/MediaBucket';
 import { findRecord } from '../shared/records';
-import type { Advert } from './advert';
+import type { Advert, FeedEntry } from './advert';
 import {
   createOffice,
   findMissingFields,
   isOfficeComplete,
-  type FeedEntry,
   type FeedFormat,
   type Office,
 } from './formats/FeedFormat';

@@ -7,14 +7,18 @@ import {
 } from '../../../src/domain/listing';
 import type { MediaBucket } from '../media/MediaBucket';
 import { requireRecord } from '../shared/records';
-import { canStayListed, createAdvert, getExternalId, type Advert } from './advert';
+import { canStayListed, createFeedEntry, getExternalId, type FeedEntry } from './advert';
 import { getChannelReference, requirePortal } from './channelDocuments';
 import { getListingReference } from './listedBoats';
 import { hashValues } from '../shared/tokens';
 
-/** `advertHash` identifies the queued version, so a repeated trigger does not queue it again. */
-export function createQueuedFields(advert: Advert) {
-  return { state: 'queued', error: null, missingFields: [], advertHash: hashValues(advert) };
+/**
+ * `advertHash` identifies the queued version, so a repeated event does not queue it again. It covers
+ * `modifiedAt`, because a portal may have received an edit that was undone before its event arrived.
+ */
+export function createQueuedFields({ advert, modifiedAt }: FeedEntry) {
+  const advertHash = hashValues(advert, modifiedAt);
+  return { state: 'queued', error: null, missingFields: [], advertHash };
 }
 
 export function publishBoat(
@@ -25,13 +29,14 @@ export function publishBoat(
   const { id: websiteId, ...websiteFields } = getWebsiteChannel(workgroupId);
   return getFirestore().runTransaction(async transaction => {
     if (channelId !== websiteId) await requirePortal(workgroupId, channelId, transaction);
-    const advert = createAdvert(
+    const entry = createFeedEntry(
       await requireRecord('boats', workgroupId, boatId, transaction),
       mediaBucket,
     );
+    const { advert } = entry;
     const reference = getListingReference(channelId, advert.id);
     if ((await transaction.get(reference)).exists && canStayListed(advert)) {
-      transaction.update(reference, createQueuedFields(advert));
+      transaction.update(reference, createQueuedFields(entry));
       return null;
     }
 
@@ -39,7 +44,7 @@ export function publishBoat(
     if (refusal) return refusal;
     if (channelId === websiteId) transaction.set(getChannelReference(websiteId), websiteFields);
     transaction.create(reference, {
-      ...createQueuedFields(advert),
+      ...createQueuedFields(entry),
       workgroupId,
       boatId,
       channel: channelId,

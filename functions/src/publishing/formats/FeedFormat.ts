@@ -1,6 +1,6 @@
 import type { RequiredBoatField } from '../../../../src/domain/listing';
 import type { Workgroup } from '../../../../src/domain/workgroup';
-import type { Advert } from '../advert';
+import type { Advert, FeedEntry } from '../advert';
 import { hashValues } from '../../shared/tokens';
 import { isIsoCountry, roundQuantity } from './values';
 import { cleanText } from './xml';
@@ -21,12 +21,6 @@ export function createOffice(workgroup: Workgroup) {
 }
 
 export type Office = ReturnType<typeof createOffice>;
-
-export interface FeedEntry {
-  advert: Advert;
-  /** Epoch milliseconds. */
-  modifiedAt: number;
-}
 
 export interface FeedFormat {
   requiredBoatFields: RequiredBoatField[];

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Advert } from '../advert';
-import type { FeedEntry, FeedFormat, Office } from './FeedFormat';
+import type { Advert, FeedEntry } from '../advert';
+import type { FeedFormat, Office } from './FeedFormat';
 import { formatTimestamp, getImageType, roundQuantity } from './values';
 import { serializeXml } from './xml';
 
