@@ -5,14 +5,14 @@ import { createRecord, type TestUser } from './factories';
 const BOW_THRUSTER = { code: 'TEC-01', label: 'Bow thruster', priceEur: 5_000 };
 const MODEL = { shipyard: 'Levante', model: '28 Open', basePriceEur: 100_000 };
 
-export const PRICE_LIST_FIELDS = {
+const PRICE_LIST_FIELDS = {
   ...MODEL,
   currency: 'EUR',
   optionals: [BOW_THRUSTER, { code: 'DEC-01', label: 'Teak cockpit', priceEur: 7_400 }],
 };
 
 /** Its contact and its price list do not exist. */
-export const QUOTE_FIELDS = {
+const QUOTE_FIELDS = {
   ...MODEL,
   status: 'draft',
   contactId: 'deleted-contact',
