@@ -57,6 +57,17 @@ describe('publishing a boat', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers the editor instead of Retry for a missing field', async () => {
+    const admin = await createAdmin();
+    const boat = await createPublishableBoat(admin, { priceEur: null });
+    await publishAndWait(boat, (await createPortal(admin)).id);
+
+    await openPublishing(admin, boat.id);
+
+    expect(await screen.findByRole('button', { name: 'Edit boat' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('withdraws a listing with its toggle', async () => {
     const { admin, boat } = await createWebsite();
     await openPublishing(admin, boat.id);

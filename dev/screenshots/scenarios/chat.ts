@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
     states: ['empty', 'offline'],
     prepare: page => typeQuery(page, 'survey'),
   },
-  { name: 'chat-thread', route: threadRoute, states: ['empty', 'loading', 'error', 'offline'] },
+  { name: 'chat-thread', route: threadRoute, states: ['empty', 'loading', 'offline'] },
   {
     name: 'chat-search-failed',
     route: 'Chats',

@@ -3,6 +3,7 @@ import { ACCOUNTS } from '../../seed/accounts';
 import { writeRecords } from '../../writeRecords';
 import { pressButtons } from '../interactions';
 import type { Scenario } from '../Scenario';
+import { simulateBackendFault } from '../simulateBackendFault';
 
 const pulledPortal = { name: 'PortalDetail', params: { channelId: 'boat24' } } as const;
 const pushedPortalParams = { channelId: 'vetrina-ligure' };
@@ -39,6 +40,16 @@ export const scenarios: Scenario[] = [
     async prepare(page, t) {
       await queueWithdrawal();
       await page.getByText(t('publishing.state.queued')).waitFor();
+    },
+  },
+  {
+    name: 'publishing-failed',
+    route: 'Boats',
+    async prepare(page, t) {
+      // An offered boat shows only after the first sync, which the fault would interrupt.
+      await page.getByText(t('marketplace.network')).waitFor();
+      await simulateBackendFault(page, 'error');
+      await pressButtons(page, 'Azimut 50 Fly', t('publishing.title'));
     },
   },
   {

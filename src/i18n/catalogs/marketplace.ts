@@ -142,7 +142,7 @@ export const marketplace = {
     fr: 'Annonceur',
     de: 'Anbieter',
     es: 'Anunciante',
-    ru: 'Продавец',
+    ru: 'Ответственный брокер',
     nl: 'Aanbieder',
   },
   listerUnavailable: {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BoatThumbnail } from '../../components/boats/BoatImage';
+import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
 import {
-  EmptyState,
   ListRow,
   RowGroup,
   RowGroupItem,
@@ -49,7 +49,8 @@ export const BoatBuyersScreen = createBoatScreen(function BoatBuyers({ boat }) {
         </RowGroup>
       </ScreenToolbar>
       {buyers.length === 0 ? (
-        <EmptyState
+        <EmptyCollectionState
+          collection="contacts"
           icon="people-outline"
           title={t('boats.noBuyers')}
           message={t(

@@ -31,6 +31,9 @@ export function ChannelRow({ boat, status }: { boat: Boat; status: ChannelStatus
   const { isPublished, setPublished, retryDelivery } = useListingActions(boat, status);
   const { channel, listing, state, error } = status;
   const name = isPortal(channel) ? channel.name : t('publishing.website');
+  // Only an edit supplies a missing field, and the edit queues the listing again.
+  const needsEdit = error === 'missingFields';
+  const canRetry = isOnline && !needsEdit;
 
   function formatDetail(): string {
     if (!listing) return t('publishing.awaitingWithdrawal');
@@ -69,9 +72,9 @@ export function ChannelRow({ boat, status }: { boat: Boat; status: ChannelStatus
             message={t(`publishing.error.${error}`, {
               fields: formatFieldNames(listing?.missingFields ?? [], t),
             })}
-            action={isOnline ? { label: t('common.retry'), onPress: retryDelivery } : undefined}
+            action={canRetry ? { label: t('common.retry'), onPress: retryDelivery } : undefined}
           />
-          {error === 'missingFields' && (
+          {needsEdit && (
             <Button
               variant="link"
               label={t('boats.editBoat')}
