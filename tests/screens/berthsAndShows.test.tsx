@@ -8,7 +8,7 @@ import {
   fetchServerRecords,
 } from '../support/factories';
 import { createBerth, createShow } from '../support/marketplace';
-import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
+import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 describe('berths', () => {
@@ -101,6 +101,22 @@ describe('shows', () => {
     await openTab('Past');
 
     expect(await screen.findByText('Genoa')).toBeOnTheScreen();
+  });
+
+  it('does not report "No visitors" before the visits have loaded', async () => {
+    const user = await createAdmin();
+    const route = { name: 'ShowDetail', params: { showId: (await createShow(user)).id } } as const;
+    const device = await renderApp(user, route);
+    await screen.findByText(/^No visitors yet/);
+    await screen.unmountAsync();
+    const keys = await device.storage.getAllKeys();
+    await device.storage.removeMany(keys.filter(key => key.includes('/cache/showVisits/')));
+    device.isOnline.setValue(false);
+
+    launchApp(device, route);
+
+    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^No visitors yet/)).toBeNull();
   });
 
   it('counts a visitor as followed up only after a later call', async () => {

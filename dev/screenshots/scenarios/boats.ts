@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'boat-relations',
     route: detail,
-    prepare: (page, t) => scrollToHeading(page, t('boats.openDeals')),
+    prepare: (page, t) => scrollToHeading(page, t('contacts.openDeals')),
   },
   {
     name: 'boat-specs',

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { findFittingBoats, type Berth } from '../../domain/berth';
 import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useRecords';
+import { useIsLoaded, useRecords } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import { BoatThumbnail } from '../boats/BoatImage';
 import { EmptySection } from '../sections/EmptySection';
 import { PreviewSection } from '../sections/PreviewSection';
+import { CacheSectionLoadState } from '../sync/CacheLoadState';
 import { ListRow } from '../ui';
 
 export function FittingBoatsSection({ berth }: { berth: Berth }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatLength } = useFormat();
+  const isLoaded = useIsLoaded('boats');
   const boats = findFittingBoats(berth, useRecords('boats'));
 
   function formatSize({ lengthM, beamM }: Boat): string {
@@ -39,7 +41,8 @@ export function FittingBoatsSection({ berth }: { berth: Berth }) {
         />
       )}
     >
-      {boats.length === 0 && (
+      {!isLoaded && <CacheSectionLoadState />}
+      {isLoaded && boats.length === 0 && (
         <EmptySection icon="boat-outline" message={t('berths.noFittingBoats')} />
       )}
     </PreviewSection>

@@ -57,8 +57,8 @@ export function BoatFilterSheet({
             getLabel={type => t(`boats.type.${type}`)}
           />
           <FieldRow>
-            <LengthField name="lengthMinM" label={t('boats.lengthFrom')} />
-            <LengthField name="lengthMaxM" label={t('boats.lengthTo')} />
+            <LengthField name="lengthMinM" label={t('contacts.lengthMin')} />
+            <LengthField name="lengthMaxM" label={t('contacts.lengthMax')} />
           </FieldRow>
           <FieldRow>
             <PriceField name="priceMinEur" label={t('boats.priceFrom')} />

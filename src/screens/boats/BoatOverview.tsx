@@ -78,7 +78,7 @@ export function BoatOverview({ boat }: { boat: Boat }) {
       </RowGroup>
       {cards.length > 0 && (
         <PreviewSection
-          title={t('boats.openDeals')}
+          title={t('contacts.openDeals')}
           items={cards}
           previewCount={PREVIEW_ROW_COUNT}
           getKey={card => card.id}

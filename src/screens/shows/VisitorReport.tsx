@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptySection } from '../../components/sections/EmptySection';
 import { PreviewSection } from '../../components/sections/PreviewSection';
+import { CacheSectionLoadState } from '../../components/sync/CacheLoadState';
 import { FigureTile, Inline, ProgressBar, Stack, Text } from '../../components/ui';
 import { getBoatTitle } from '../../domain/boat';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { countVisits, listLatestVisits, listVisitsWithoutFollowUp } from '../../domain/showReport';
 import { useBoatsById } from '../../hooks/useBoats';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useRecords';
+import { useIsLoaded, useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme/tokens';
 import { useShowVisits } from './useShowVisits';
 import { VisitorRow } from './VisitorRow';
@@ -50,6 +51,7 @@ export function VisitorReport({ showId }: { showId: string }) {
   const { t } = useTranslation();
   const { formatWeekdayAndDate } = useFormat();
   const visits = useShowVisits(showId);
+  const isLoaded = useIsLoaded('showVisits');
   const activities = useRecords('activities');
   const boatsById = useBoatsById();
   const latestVisits = useMemo(() => listLatestVisits(visits), [visits]);
@@ -57,6 +59,7 @@ export function VisitorReport({ showId }: { showId: string }) {
     () => listVisitsWithoutFollowUp(latestVisits, activities),
     [latestVisits, activities],
   );
+  if (visits.length === 0 && !isLoaded) return <CacheSectionLoadState />;
   if (visits.length === 0)
     return <EmptySection icon="people-outline" message={t('shows.noVisitors')} />;
 
