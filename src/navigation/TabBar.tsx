@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   // Tabs have the same width, except one whose label needs more.
-  label: { minWidth: 54 },
+  label: { minWidth: 48 },
   badge: {
     position: 'absolute',
     top: 2,

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useIsLoaded } from '../../hooks/useRecords';
-import { CacheLoadState } from '../sync/CacheLoadState';
-import { Button, EmptyState } from '../ui';
+import { EmptyCollectionState } from '../placeholders/EmptyCollectionState';
+import { Button } from '../ui';
 
 /** Replaces a list of contacts while the workgroup has none, or none has loaded. */
 export function NoContactsState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useIsLoaded('contacts')) return <CacheLoadState />;
   return (
-    <EmptyState
+    <EmptyCollectionState
+      collection="contacts"
       icon="people-outline"
       title={t('contacts.emptyTitle')}
       message={t('contacts.emptyMessage')}
@@ -26,6 +25,6 @@ export function NoContactsState() {
         label={t('common.import')}
         onPress={() => navigation.navigate('Import', { recordType: 'contacts' })}
       />
-    </EmptyState>
+    </EmptyCollectionState>
   );
 }

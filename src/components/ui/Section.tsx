@@ -28,5 +28,5 @@ export function Section({ title, link, children }: SectionProps) {
 const styles = StyleSheet.create({
   header: { minHeight: 32 },
   title: { flex: 1 },
-  link: { marginVertical: -6 },
+  link: { marginVertical: -6, justifyContent: 'flex-end' },
 });

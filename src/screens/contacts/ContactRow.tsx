@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { SyncBadge } from '../../components/sync/SyncBadge';
-import { Avatar, ListRow } from '../../components/ui';
+import { Avatar, Inline, ListRow } from '../../components/ui';
 import type { Contact } from '../../domain/contact';
 
 interface ContactRowProps {
@@ -16,8 +16,11 @@ export const ContactRow = memo(function ContactRow({ contact, subtitle }: Contac
       title={contact.name}
       subtitle={subtitle}
       leading={<Avatar name={contact.name} />}
-      trailing={<SyncBadge collection="contacts" id={contact.id} />}
       onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
-    />
+    >
+      <Inline>
+        <SyncBadge collection="contacts" id={contact.id} />
+      </Inline>
+    </ListRow>
   );
 });

@@ -7,7 +7,16 @@ import { EmptySection } from '../../components/sections/EmptySection';
 import { PreviewSection } from '../../components/sections/PreviewSection';
 import { NetworkBadge } from '../../components/marketplace/NetworkBadge';
 import { CacheSectionLoadState } from '../../components/sync/CacheLoadState';
-import { Banner, ListRow, Panel, Section, Stack, Text, Touchable } from '../../components/ui';
+import {
+  Banner,
+  Inline,
+  ListRow,
+  Panel,
+  Section,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { getBoatTitle, getCoverUrl, type Boat } from '../../domain/boat';
 import type { Contact } from '../../domain/contact';
 import { findMatchingBoats, hasMatchCriteria } from '../../domain/matching';
@@ -61,10 +70,13 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
             getPriceText(boat),
           )}
           leading={<BoatThumbnail url={getCoverUrl(boat)} />}
-          trailing={<NetworkBadge boat={boat} />}
           hasChevron
           onPress={() => openBoat(boat)}
-        />
+        >
+          <Inline>
+            <NetworkBadge boat={boat} />
+          </Inline>
+        </ListRow>
       )}
     >
       {!hasCriteria && (
@@ -96,7 +108,7 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
                   <NetworkBadge boat={boat} />
                 </Stack>
                 <Stack style={styles.caption}>
-                  <Text variant="label" numberOfLines={1}>
+                  <Text variant="label" numberOfLines={2}>
                     {getBoatTitle(boat)}
                   </Text>
                   <Text variant="label" color="primary">
@@ -115,8 +127,13 @@ export function MatchesSection({ contact, isOwner }: { contact: Contact; isOwner
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -spacing.lg },
   carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  card: { width: 156 },
+  card: { width: 156, flexGrow: 1 },
   photo: { height: 92 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
-  caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  caption: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

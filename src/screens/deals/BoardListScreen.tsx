@@ -5,6 +5,7 @@ import { SyncBadge } from '../../components/sync/SyncBadge';
 import {
   Button,
   IconAvatar,
+  Inline,
   ListRow,
   RowGroup,
   Screen,
@@ -34,10 +35,13 @@ export function BoardListScreen({ navigation }: ScreenProps<'BoardList'>) {
                 title={name}
                 subtitle={summarizeBoard(id)}
                 leading={<IconAvatar icon="albums-outline" />}
-                trailing={<SyncBadge collection="boards" id={id} />}
                 hasChevron
                 onPress={() => navigation.navigate('BoardEditor', { boardId: id })}
-              />
+              >
+                <Inline>
+                  <SyncBadge collection="boards" id={id} />
+                </Inline>
+              </ListRow>
             ))}
           </RowGroup>
           <Button

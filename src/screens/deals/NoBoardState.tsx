@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CacheLoadState } from '../../components/sync/CacheLoadState';
-import { Button, EmptyState } from '../../components/ui';
+import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
+import { Button } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsLoaded } from '../../hooks/useRecords';
 
 /** Fills a screen that needs a board while the workgroup has none, or none has loaded. */
 export function NoBoardState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
-  if (!useIsLoaded('boards')) return <CacheLoadState />;
   return (
-    <EmptyState
+    <EmptyCollectionState
+      collection="boards"
       icon="albums-outline"
       title={t('deals.noBoardTitle')}
       message={t('deals.noBoardMessage')}
@@ -24,6 +23,6 @@ export function NoBoardState() {
           onPress={() => navigation.navigate('BoardEditor', {})}
         />
       )}
-    </EmptyState>
+    </EmptyCollectionState>
   );
 }

@@ -19,7 +19,7 @@ export function Shortcuts() {
           key={name}
           icon={icon}
           label={t(`today.shortcut.${name}`)}
-          minLabelWidth={58}
+          minLabelWidth={50}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

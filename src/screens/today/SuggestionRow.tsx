@@ -28,9 +28,9 @@ function useReason({
   const events = joinDetails(
     newMatchCount > 0 && t('today.newMatches', { count: newMatchCount }),
     enquiryCount > 0 && t('today.enquiryCount', { count: enquiryCount }),
-    deadline !== null && t('today.dealDue', { date: formatShortDate(deadline) }),
   );
-  if (events) return events;
+  const dueDate = deadline !== null && t('today.dealDue', { date: formatShortDate(deadline) });
+  if (events || dueDate) return [events, dueDate].filter(Boolean).join('\n');
   if (lastContactAt === null) return t('today.neverContacted');
   const count = countDaysSince(lastContactAt, Date.now());
   return count === 0 ? t('today.recentlyContacted') : t('today.daysWithoutContact', { count });

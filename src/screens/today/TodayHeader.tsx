@@ -19,7 +19,8 @@ export function TodayHeader({ now }: { now: number }) {
   const { formatWeekdayAndDate } = useFormat();
   const navigation = useNavigation();
   const { name } = useCurrentUser();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_SCREEN_WIDTH;
   return (
     <TabHeader
       title={
