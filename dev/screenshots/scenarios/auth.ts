@@ -20,4 +20,6 @@ export const scenarios: Scenario[] = [
       await submitCredentials(page, ACCOUNTS.admin.email);
     },
   },
+  // The screen throws without its `params`.
+  { name: 'crash', route: { name: 'ContactDetail' } },
 ];
