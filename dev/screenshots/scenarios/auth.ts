@@ -20,6 +20,4 @@ export const scenarios: Scenario[] = [
       await submitCredentials(page, ACCOUNTS.admin.email);
     },
   },
-  // The screen throws without its `params`.
-  { name: 'crash', route: { name: 'ContactDetail' } },
 ];

@@ -187,4 +187,6 @@ export const scenarios: Scenario[] = [
     states: ['empty'],
     prepare: (page, t) => pressButtons(page, t('deals.contact')),
   },
+  // The screen throws without its `params`.
+  { name: 'crash', route: { name: 'ContactDetail' } },
 ];
