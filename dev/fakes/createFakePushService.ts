@@ -15,7 +15,7 @@ interface FakePushService extends PushService {
 export function createFakePushService(deviceName: string): FakePushService {
   const token = `fake-token-${deviceName}`;
   const handlers = new Set<(message: PushMessage) => void>();
-  let registeredUserId: string | null = null;
+  let isRegistered = false;
 
   async function pollRelay() {
     // The development server may be restarting; the next poll tries again.
@@ -27,20 +27,20 @@ export function createFakePushService(deviceName: string): FakePushService {
     isPermissionGranted: true,
     receivedMessages: [],
 
-    async register(userId) {
+    async register() {
       if (!service.isPermissionGranted) {
         throw Object.assign(new Error('isPermissionGranted is false'), {
           code: 'permission-denied',
         });
       }
       // Discards what was sent while this phone was not registered.
-      if (registeredUserId === null) await dequeuePushes(token);
-      registeredUserId = userId;
+      if (!isRegistered) await dequeuePushes(token);
+      isRegistered = true;
       return token;
     },
 
     unregister() {
-      registeredUserId = null;
+      isRegistered = false;
       return Promise.resolve();
     },
 
@@ -54,9 +54,7 @@ export function createFakePushService(deviceName: string): FakePushService {
     },
 
     emitMessage(message) {
-      // A test call need not name a recipient.
-      const { userId = registeredUserId } = message.data;
-      if (registeredUserId === null || userId !== registeredUserId) return;
+      if (!isRegistered) return;
       service.receivedMessages.push(message);
       handlers.forEach(handler => handler(message));
     },

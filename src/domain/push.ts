@@ -4,7 +4,7 @@ import type { CallableContract } from './callable';
 export interface PushContent {
   title: string;
   body: string;
-  /** `userId` is the recipient. `conversationId` or `contactId` names the screen that the push opens. */
+  /** `conversationId` or `contactId` names the screen that the push opens. */
   data: Record<string, string>;
 }
 

@@ -38,7 +38,6 @@ function useStoredToken(token: string | null): void {
 /** Registers this phone for the user's pushes, and unregisters it at sign-out. */
 export function usePushRegistration(): PushPermission {
   const { pushService } = useAdapters();
-  const { userId } = useSession();
   const sessionState = useSessionManager().state;
   const isForeground = useIsForeground();
   const [registration, setRegistration] = useState<PushRegistration>({
@@ -49,8 +48,8 @@ export function usePushRegistration(): PushPermission {
 
   // The permission or the token may have changed while the app was in the background.
   useEffect(() => {
-    if (isForeground) void requestPushRegistration(pushService, userId).then(setRegistration);
-  }, [pushService, userId, isForeground]);
+    if (isForeground) void requestPushRegistration(pushService).then(setRegistration);
+  }, [pushService, isForeground]);
 
   // Unlike a sign-out task, this also runs when the credential has expired.
   useEffect(

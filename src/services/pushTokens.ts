@@ -11,12 +11,9 @@ export interface PushRegistration {
   token: string | null;
 }
 
-export async function requestPushRegistration(
-  pushService: PushService,
-  userId: string,
-): Promise<PushRegistration> {
+export async function requestPushRegistration(pushService: PushService): Promise<PushRegistration> {
   try {
-    return { permission: 'granted', token: await pushService.register(userId) };
+    return { permission: 'granted', token: await pushService.register() };
   } catch (error) {
     const isDenied = getErrorCode(error) === 'permission-denied';
     return { permission: isDenied ? 'denied' : 'unavailable', token: null };

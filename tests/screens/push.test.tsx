@@ -110,27 +110,15 @@ it.each([null, 'expired'] as const)(
   },
 );
 
-it("shows only the signed-in user's pushes when a colleague holds the same token", async () => {
-  const { user, device } = await registerDevice();
-
-  device.pushService.emitMessage({ ...PUSH, data: { userId: 'colleague' } });
-  device.pushService.emitMessage({ ...PUSH, data: { userId: user.id } });
-
-  expect(device.pushService.receivedMessages).toMatchObject([{ data: { userId: user.id } }]);
-});
-
 it('reports a refused permission as denied', async () => {
   const { pushService } = createDevice();
   pushService.isPermissionGranted = false;
 
-  expect(await requestPushRegistration(pushService, 'user')).toEqual({
-    permission: 'denied',
-    token: null,
-  });
+  expect(await requestPushRegistration(pushService)).toEqual({ permission: 'denied', token: null });
 });
 
 it('reports a build with no push vendor as unavailable', async () => {
-  expect(await requestPushRegistration(unavailablePushService, 'user')).toEqual({
+  expect(await requestPushRegistration(unavailablePushService)).toEqual({
     permission: 'unavailable',
     token: null,
   });

@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/chatContracts';
 import { registerPushTokenContract, unregisterPushTokenContract } from '../../../src/domain/push';
 import type { PushSender } from '../push/PushSender';
-import { addPushToken, removePushTokens } from '../push/pushTokens';
+import { assignPushToken, removePushTokens } from '../push/pushTokens';
 import { createCallable } from '../shared/createCallable';
 import { createGroup, openDirectConversation } from './createConversation';
 import { handleMessageWrite } from './handleMessageWrite';
@@ -36,7 +36,7 @@ export function createChatFunctions({ pushSender }: ChatAdapters) {
     updateGroup: createCallable(updateGroupContract, updateGroup),
     searchMessages: createCallable(searchMessagesContract, searchMessages),
     registerPushToken: createCallable(registerPushTokenContract, async (caller, { token }) => {
-      await addPushToken(caller, token);
+      await assignPushToken(caller, token);
       return null;
     }),
     unregisterPushToken: createCallable(unregisterPushTokenContract, async (caller, { token }) => {

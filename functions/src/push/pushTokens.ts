@@ -11,14 +11,13 @@ export async function removePushTokens(userId: string, tokens: string[]): Promis
     .update(addUpdatedAt({ pushTokens: FieldValue.arrayRemove(...tokens) }));
 }
 
-/**
- * Colleagues can read each other's tokens, so knowing one proves nothing, and it is never removed
- * from another user. The phone itself ignores a push that is not for its user: see `PushService`.
- */
-export async function addPushToken(user: User, token: string): Promise<void> {
-  const otherTokens = user.pushTokens.filter(other => other !== token);
-  await removePushTokens(user.id, otherTokens.slice(0, 1 - MAX_TOKEN_COUNT));
-  await getFirestore()
-    .doc(`users/${user.id}`)
-    .update(addUpdatedAt({ pushTokens: FieldValue.arrayUnion(token) }));
+/** A token identifies a phone, so it is first removed from whoever used that phone before. */
+export async function assignPushToken(user: User, token: string): Promise<void> {
+  const users = getFirestore().collection('users');
+  const holders = await users.where('pushTokens', 'array-contains', token).select().get();
+  await Promise.all(
+    holders.docs.filter(({ id }) => id !== user.id).map(({ id }) => removePushTokens(id, [token])),
+  );
+  await removePushTokens(user.id, user.pushTokens.slice(0, 1 - MAX_TOKEN_COUNT));
+  await users.doc(user.id).update(addUpdatedAt({ pushTokens: FieldValue.arrayUnion(token) }));
 }

@@ -18,12 +18,8 @@ export async function sendPushToUser(
 ): Promise<void> {
   const user = await fetchDocument(userSchema, getFirestore().doc(`users/${userId}`));
   if (!user?.active || !user.notificationsEnabled || user.pushTokens.length === 0) return;
-  const content = createContent(user.locale);
   try {
-    const { invalidTokens } = await pushSender.send(user.pushTokens, {
-      ...content,
-      data: { ...content.data, userId },
-    });
+    const { invalidTokens } = await pushSender.send(user.pushTokens, createContent(user.locale));
     await removePushTokens(userId, invalidTokens);
   } catch (error) {
     warn(`Push to user ${userId} failed`, error);

@@ -9,10 +9,9 @@ export interface PushMessage extends PushContent {
 export interface PushService {
   /**
    * Asks for permission and returns this phone's token. When the user refuses, it rejects with an
-   * error whose `code` is `permission-denied`. From then on, the phone must not show a push whose
-   * `data.userId` names another user, such as one who signed out of it offline.
+   * error whose `code` is `permission-denied`.
    */
-  register(userId: string): Promise<string>;
+  register(): Promise<string>;
   /** Also reports the notification that launched the app. Returns an unsubscribe function. */
   onMessage(handler: (message: PushMessage) => void): () => void;
   /** Stops showing pushes until the next `register`. It must take effect without a connection. */
