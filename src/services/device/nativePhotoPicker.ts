@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PhotoPicker } from './Adapters';
 
 const PICKER_OPTIONS = {
@@ -10,8 +12,14 @@ const PICKER_OPTIONS = {
   assetRepresentationMode: 'compatible',
 } as const;
 
+/** On iOS the picker opens a black view instead of reporting a refusal. Android needs no permission. */
+async function isCameraBlocked(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
+    if (source === 'camera' && (await isCameraBlocked())) return { status: 'denied' };
     const { errorCode, assets = [] } = await (source === 'camera'
       ? launchCamera(PICKER_OPTIONS)
       : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
