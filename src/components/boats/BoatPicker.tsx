@@ -8,6 +8,7 @@ import { PickerField, type PickerFieldProps, type PickerSheetProps } from '../fo
 import { NetworkBadge } from '../marketplace/NetworkBadge';
 import { BottomSheet, PickerList } from '../ui';
 import { BoatThumbnail } from './BoatImage';
+import { NoBoatsState } from './NoBoatsState';
 
 function BoatPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ function BoatPickerList({ selectedValue, onSelect, onClose }: PickerSheetProps) 
     () => filterBoats(boats, { ...DEFAULT_BOAT_FILTER, sortOrder: 'title' }, query),
     [boats, query],
   );
+  if (boats.length === 0) return <NoBoatsState />;
   return (
     <PickerList
       items={results}

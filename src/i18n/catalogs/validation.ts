@@ -106,7 +106,7 @@ export const validation = {
     fr: 'Saisissez une marque ou un modèle.',
     de: 'Geben Sie Werft oder Modell ein.',
     es: 'Escribe la marca o el modelo.',
-    ru: 'Укажите марку или модель.',
+    ru: 'Укажите верфь или модель.',
     nl: 'Voer een merk of model in.',
   },
   checkFields: {

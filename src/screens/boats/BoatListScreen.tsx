@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoatFilterSheet } from '../../components/boats/BoatFilterSheet';
-import { EmptyCollectionState } from '../../components/placeholders/EmptyCollectionState';
+import { NoBoatsState } from '../../components/boats/NoBoatsState';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { Button, IconButton, Screen, TabHeader } from '../../components/ui';
+import { IconButton, Screen, TabHeader } from '../../components/ui';
 import { DEFAULT_BOAT_FILTER } from '../../domain/boatFilter';
 import { useBoats } from '../../hooks/useBoats';
 import { BoatList } from './BoatList';
@@ -35,20 +35,7 @@ export function BoatListScreen() {
       {hasBoats ? (
         <BoatList boats={boats} filter={filter} onChangeFilter={setFilter} />
       ) : (
-        <EmptyCollectionState
-          collection="boats"
-          icon="boat-outline"
-          title={t('boats.emptyTitle')}
-          message={t('boats.emptyMessage')}
-        >
-          <Button icon="add" label={t('boats.addBoat')} onPress={openEditor} />
-          <Button
-            variant="secondary"
-            icon="download-outline"
-            label={t('common.import')}
-            onPress={() => navigation.navigate('Import', { recordType: 'boats' })}
-          />
-        </EmptyCollectionState>
+        <NoBoatsState />
       )}
       <BoatFilterSheet
         isOpen={isFilterOpen}
