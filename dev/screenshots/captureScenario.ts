@@ -33,6 +33,11 @@ async function waitUntilSettled(page: Page, loadingLabel: string | null): Promis
   );
 }
 
+/** The app subscribes to tombstones once it has loaded every collection. */
+async function waitForFirstLoad(page: Page): Promise<void> {
+  await page.waitForRequest(request => request.postData()?.includes('tombstones') === true);
+}
+
 /** Icons, avatars and tab labels keep their size, as they do on a phone. */
 async function scaleText(page: Page, fontScalePct: number): Promise<void> {
   await page.addStyleTag({
@@ -48,6 +53,7 @@ export async function captureScenario(
 ): Promise<void> {
   const { t } = createI18n(locale);
   const { account: accountName = 'admin', route } = scenario;
+  const hasBackendFault = state === 'loading' || state === 'error';
   const loadingLabel = state === 'loading' ? null : t('common.loading');
   const page = await createPhonePage(browser, {
     locale,
@@ -58,13 +64,16 @@ export async function captureScenario(
     ...(viewport && { viewport }),
   });
   try {
-    if (state === 'loading' || state === 'error') await simulateBackendFault(page, state);
+    if (hasBackendFault) await simulateBackendFault(page, state);
     if (accountName === null) {
       await loadPreview(page);
     } else {
       const account = ACCOUNTS[state === 'empty' ? 'empty' : accountName];
       await adminFirestore.doc(`users/${account.id}`).update(addUpdatedAt({ locale }));
-      await signInToPreview(page, account.email, route);
+      await Promise.all([
+        hasBackendFault || waitForFirstLoad(page),
+        signInToPreview(page, account.email, route),
+      ]);
     }
     if (fontScalePct) await scaleText(page, fontScalePct);
     await waitUntilSettled(page, loadingLabel);

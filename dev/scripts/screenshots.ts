@@ -8,6 +8,7 @@ import { captureScenario, OUTPUT_DIRECTORY, type Variant } from '../screenshots/
 import { loadScenarios } from '../screenshots/loadScenarios';
 import { SCREEN_STATES, type Scenario } from '../screenshots/Scenario';
 import { seedDatabase } from '../seed/seedDatabase';
+import { waitForTriggers } from '../triggers';
 import { runWithProductionPreview } from './previewServers';
 
 const NARROW_VIEWPORT = { width: 320, height: 690 };
@@ -64,6 +65,7 @@ runMain(async () => {
   if (values.attach) return captureAll();
   await runWithProductionPreview(async () => {
     await seedDatabase();
+    await waitForTriggers();
     await captureAll();
   });
 });

@@ -80,6 +80,12 @@ export const scenarios: Scenario[] = [
     states: ['loading', 'error'],
   },
   {
+    name: 'boat-picker',
+    route: { name: 'CardEditor', params: {} },
+    states: ['empty'],
+    prepare: (page, t) => pressButtons(page, t('deals.boat')),
+  },
+  {
     name: 'card-editor-deadline',
     route: { name: 'CardEditor', params: { cardId } },
     prepare: (page, t) =>
