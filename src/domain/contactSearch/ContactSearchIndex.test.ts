@@ -152,3 +152,17 @@ describe('after a note is edited', () => {
     expect(cache.entriesByContact.get(marco)).toBe(previousEntry);
   });
 });
+
+it.each([
+  ['ro', 'rossi imp', ['Aldo Neri']],
+  ['rossi', 'si', ['Silvia Fontana', 'anna Grossi', 'Jürgen Müßig', 'Marco Rossi', 'Aldo Neri']],
+  ['rosi', 'rosis', ['Marco Rossi']],
+])(
+  'does not let the previous query "%s" change the results of "%s"',
+  (previousQuery, query, expectedNames) => {
+    const index = new ContactSearchIndex(sources, createCache());
+    index.search(previousQuery);
+
+    expect(index.search(query).contacts.map(({ name }) => name)).toEqual(expectedNames);
+  },
+);

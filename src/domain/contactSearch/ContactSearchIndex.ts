@@ -3,7 +3,7 @@ import type { Boat } from '../boat';
 import type { Contact } from '../contact';
 import type { ContactBoatLink } from '../contactBoatLink';
 import { parseQuery } from './parseQuery';
-import { searchEntries } from './searchEntries';
+import { filterByText, searchEntries } from './searchEntries';
 import {
   createSearchEntry,
   listExcerpts,
@@ -52,6 +52,7 @@ function groupRelatedRecords({ activitiesById, linksById, boatsById }: SearchSou
 export class ContactSearchIndex {
   private readonly entries: SearchEntry[] = [];
   private recordsByContactId?: Map<string, RelatedRecord[]>;
+  private previousMatches?: { word: string; entries: readonly SearchEntry[] };
 
   constructor(
     private readonly sources: SearchSources,
@@ -71,7 +72,7 @@ export class ContactSearchIndex {
     for (const words of parseQuery(query, this.sources.country)) {
       if (words.length === 0) return { contacts: this.sources.contacts, getExcerpts: () => [] };
       this.indexContacts(Infinity);
-      const contacts = searchEntries(this.entries, words);
+      const contacts = searchEntries(this.entries, words, word => this.findExactMatches(word));
       if (contacts.length === 0) continue;
       const { boatTypeLabels } = this.cache;
       return {
@@ -80,6 +81,15 @@ export class ContactSearchIndex {
       };
     }
     return { contacts: [], getExcerpts: () => [] };
+  }
+
+  /** A keystroke usually extends the previous word, so only that word's matches can still match. */
+  private findExactMatches(word: string): readonly SearchEntry[] {
+    const previous = this.previousMatches;
+    const candidates = previous && word.includes(previous.word) ? previous.entries : this.entries;
+    const entries = filterByText(candidates, word);
+    this.previousMatches = { word, entries };
+    return entries;
   }
 
   private getEntry(contact: Contact): SearchEntry {

@@ -15,9 +15,8 @@ function filterByMistypedName(entries: readonly SearchEntry[], word: string): Se
   return (typoMatcher.filter(names, word) ?? []).flatMap(index => candidates[index] ?? []);
 }
 
-function filterByWord(entries: readonly SearchEntry[], word: string): readonly SearchEntry[] {
-  const exactMatches = entries.filter(entry => entry.text.includes(word));
-  return exactMatches.length > 0 ? exactMatches : filterByMistypedName(entries, word);
+export function filterByText(entries: readonly SearchEntry[], word: string): SearchEntry[] {
+  return entries.filter(entry => entry.text.includes(word));
 }
 
 /** A stable partition: `word` starts a word of the name, is inside the name, or is elsewhere. */
@@ -34,10 +33,21 @@ function rankByName(entries: readonly SearchEntry[], word: string): readonly Sea
   return prefixMatches.concat(infixMatches, otherMatches);
 }
 
-/** Returns the contacts that match all `words`, with name matches first. */
-export function searchEntries(entries: readonly SearchEntry[], words: string[]): Contact[] {
+/**
+ * Returns the contacts that match all `words`, with name matches first. `findExactMatches` is a
+ * faster equivalent of `filterByText` on all `entries`.
+ */
+export function searchEntries(
+  entries: readonly SearchEntry[],
+  words: string[],
+  findExactMatches: (word: string) => readonly SearchEntry[],
+): Contact[] {
   // The longest word is usually the rarest, which leaves the fewest entries for the others.
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
-  const matches = longestFirst.reduce(filterByWord, entries);
+  let matches = entries;
+  for (const [index, word] of longestFirst.entries()) {
+    const exactMatches = index === 0 ? findExactMatches(word) : filterByText(matches, word);
+    matches = exactMatches.length > 0 ? exactMatches : filterByMistypedName(matches, word);
+  }
   return longestFirst.reduceRight(rankByName, matches).map(entry => entry.contact);
 }
