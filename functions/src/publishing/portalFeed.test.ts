@@ -41,6 +41,7 @@ function renderBoat(format: PortalFormat, overrides: Partial<Boat>): string {
 
 describe.each(['nautix', 'openMarine'] as const)('%s', format => {
   it.each([
+    [`42' "Fly"`, '42&#39; &quot;Fly&quot;'],
     ['A & B <b>', 'A &amp; B &lt;b&gt;'],
     ['R&D; &nbsp; &amp;', 'R&amp;D; &amp;nbsp; &amp;amp;'],
     ['a\u0000\u001B\uFFFF\uD800b', 'ab'],

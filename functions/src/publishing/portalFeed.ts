@@ -34,9 +34,11 @@ export async function fetchFeedContent(
   mediaBucket: MediaBucket,
   portal: Portal,
 ): Promise<FeedContent | null> {
-  const office = await fetchActiveOffice(portal.workgroupId);
+  const [office, listings] = await Promise.all([
+    fetchActiveOffice(portal.workgroupId),
+    queryChannelListings(portal.id).get(),
+  ]);
   if (!office) return null;
-  const listings = await queryChannelListings(portal.id).get();
   return { office, boats: await fetchListedBoats(mediaBucket, listings.docs) };
 }
 

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Advert, FeedEntry } from '../advert';
 import type { FeedFormat, Office } from './FeedFormat';
 import { formatTimestamp, getImageType, roundQuantity } from './values';
@@ -88,7 +88,7 @@ function buildAdvert({ advert, modifiedAt }: FeedEntry, office: Office) {
       images: {
         image: advert.photoUrls.map(url => ({
           '@type': getImageType(url),
-          '@md5': createHash('md5').update(url).digest('hex'),
+          '@md5': hash('md5', url),
           '#': url,
         })),
       },

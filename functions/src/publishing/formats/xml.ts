@@ -1,14 +1,26 @@
+import escapeHtml from 'escape-html';
 import XMLBuilder from 'fast-xml-builder';
 
 /** The complement of the `Char` production of XML 1.0. No escape can represent these. */
 const INVALID_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-const builder = new XMLBuilder({
+function escapeValue(_name: string, value: unknown): string {
+  return escapeHtml(String(value));
+}
+
+const BUILDER_OPTIONS = {
   ignoreAttributes: false,
   attributeNamePrefix: '@',
   textNodeName: '#',
   suppressBooleanAttributes: false,
-});
+  // The builder's own escaping makes five passes over each value.
+  processEntities: false,
+  tagValueProcessor: escapeValue,
+  attributeValueProcessor: escapeValue,
+  // Otherwise it builds a path string for every element.
+  jPath: false,
+};
+const builder = new XMLBuilder(BUILDER_OPTIONS);
 
 export function cleanText(text: string): string {
   // Word processors paste a manual line break as a vertical tab.
