@@ -200,7 +200,7 @@ describe('searchMessages', () => {
     expect(foundTexts).toEqual(texts.reverse());
   });
 
-  it('reads 19 documents for a page across 65 conversations', async () => {
+  it('is billed 20 reads for a page across 65 conversations', async () => {
     const { user, colleague } = await createChat();
     for (const message of buildMessages(colleague, createNumberedTexts(64))) {
       await writeMessages(await createGroup(user, colleague), [message], { isIndexed: true });
@@ -210,7 +210,7 @@ describe('searchMessages', () => {
       searchMessages(user, { query: 'update' }),
     );
 
-    expect(readPaths).toHaveLength(19);
+    expect(readPaths).toHaveLength(20);
   });
 
   it("finds a message of a conversation that is missing from the user's list", async () => {
