@@ -219,6 +219,15 @@ describe('after sign-out', () => {
     expect(device.storage.entries.size).toBe(0);
   });
 
+  it("refuses a late write to the user's storage", async () => {
+    const { device, session } = await signInAndDisconnect(await createAdmin());
+    const chatStorage = session.storage.createScope('chat');
+
+    await device.sessionManager.signOut();
+
+    await expect(chatStorage.write({ draft: 'Offer accepted' })).rejects.toThrow('is closed');
+  });
+
   it("shows the next user none of the previous user's records", async () => {
     const user = await createAdmin();
     await createBoat(user);

@@ -87,8 +87,13 @@ export class SessionManager {
       this.state.setValue({ status: 'restoring' });
       await this.closeSession(session);
       await signOut(this.backend.auth);
-      if (reason === 'expired') await session.sync.clearCache();
-      else await Promise.all([session.storage.clear(), this.adapters.fileStore.clear()]);
+      if (reason === 'expired') {
+        await session.sync.clearCache();
+      } else {
+        // A response that arrives later must not store the user's data again.
+        session.storage.close();
+        await Promise.all([session.storage.clear(), this.adapters.fileStore.clear()]);
+      }
       await this.storage.remove(SIGNED_IN_USER_KEY);
     } catch (error) {
       logError('Signing out', error);

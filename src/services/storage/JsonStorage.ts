@@ -7,13 +7,21 @@ const STORAGE_FORMAT_VERSION = 1;
 
 /** JSON values under a key prefix. */
 export class JsonStorage {
+  private isClosed = false;
+
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix = `v${STORAGE_FORMAT_VERSION}/`,
+    private readonly parent?: JsonStorage,
   ) {}
 
   createScope(name: string): JsonStorage {
-    return new JsonStorage(this.storage, `${this.prefix}${name}/`);
+    return new JsonStorage(this.storage, `${this.prefix}${name}/`, this);
+  }
+
+  /** Makes every later `write` to this scope, or to one created from it, fail. */
+  close(): void {
+    this.isClosed = true;
   }
 
   /** Returns null for a missing or corrupt value. */
@@ -35,6 +43,7 @@ export class JsonStorage {
   }
 
   async write(valuesByKey: Record<string, unknown>): Promise<void> {
+    if (!this.isWritable()) throw new Error(`storage scope ${this.prefix} is closed`);
     const entries = Object.entries(valuesByKey).map(
       ([key, value]) => [this.prefix + key, JSON.stringify(value)] as const,
     );
@@ -47,6 +56,10 @@ export class JsonStorage {
 
   async clear(): Promise<void> {
     await this.storage.removeMany(await this.listFullKeys());
+  }
+
+  private isWritable(): boolean {
+    return !this.isClosed && (this.parent?.isWritable() ?? true);
   }
 
   private async listFullKeys(): Promise<string[]> {
