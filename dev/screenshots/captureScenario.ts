@@ -10,6 +10,7 @@ import { simulateBackendFault } from './simulateBackendFault';
 
 export const OUTPUT_DIRECTORY = 'dist/screenshots';
 const TRANSITION_DURATION_MS = 450;
+const DISCONNECT_DURATION_MS = 100;
 
 export interface Variant {
   name: string;
@@ -31,6 +32,11 @@ async function waitUntilSettled(page: Page, loadingLabel: string | null): Promis
   await page.waitForFunction(
     () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
   );
+}
+
+async function setAccountLocale(userId: string, locale: Locale): Promise<void> {
+  const user = await adminFirestore.doc(`users/${userId}`).get();
+  if (user.get('locale') !== locale) await user.ref.update(addUpdatedAt({ locale }));
 }
 
 /** The app subscribes to tombstones once it has loaded every collection. */
@@ -69,7 +75,7 @@ export async function captureScenario(
       await loadPreview(page);
     } else {
       const account = ACCOUNTS[state === 'empty' ? 'empty' : accountName];
-      await adminFirestore.doc(`users/${account.id}`).update(addUpdatedAt({ locale }));
+      await setAccountLocale(account.id, locale);
       await Promise.all([
         hasBackendFault || waitForFirstLoad(page),
         signInToPreview(page, account.email, route),
@@ -81,6 +87,9 @@ export async function captureScenario(
     await scenario.prepare?.(page, t);
     if (scenario.prepare || state === 'offline') await waitUntilSettled(page, loadingLabel);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scenario.name}.${name}.png` });
+    // The emulator keeps the listeners of a page that closes while connected, and slows with each.
+    await setPreviewOnline(page, false);
+    await page.waitForTimeout(DISCONNECT_DURATION_MS);
   } finally {
     await page.close();
   }
