@@ -13,6 +13,17 @@ export function normalizePhone(phone: string, country: string): string {
   return parsePhone(phone, country)?.number ?? getPhoneDigits(phone);
 }
 
+// Parsing dominates an import, which needs a contact's keys to plan it and again to store it.
+const normalizedPhonesCache = new WeakMap<string[], { country: string; numbers: string[] }>();
+
+function normalizePhones(phones: string[], country: string): string[] {
+  const cachedEntry = normalizedPhonesCache.get(phones);
+  if (cachedEntry?.country === country) return cachedEntry.numbers;
+  const numbers = phones.map(phone => normalizePhone(phone, country)).filter(Boolean);
+  normalizedPhonesCache.set(phones, { country, numbers });
+  return numbers;
+}
+
 /** Ignores case, accents and word order: `ROSSI, Niccolò` equals `Niccolo Rossi`. */
 function normalizeName(name: string): string {
   return splitSearchWords(name).sort().join(' ');
@@ -25,7 +36,7 @@ function normalizeName(name: string): string {
 export function getDuplicateKeys(contact: ContactIdentity, country: string): string[] {
   const name = normalizeName(contact.name);
   const emails = contact.emails.map(normalizeEmail).filter(Boolean);
-  const phones = contact.phones.map(phone => normalizePhone(phone, country)).filter(Boolean);
+  const phones = normalizePhones(contact.phones, country);
   return [
     ...new Set([
       ...emails.map(email => `email:${email}`),
